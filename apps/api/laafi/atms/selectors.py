@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from laafi.atms.models import Atm, AtmListRevision
+from laafi.core.errors import ApiError, ErrorCode
+
+
+def get_atm(*, atm_id: UUID) -> Atm:
+    """Return the ATM, active or retired, or raise `not_found`."""
+    try:
+        return Atm.objects.get(id=atm_id)
+    except Atm.DoesNotExist:
+        raise ApiError(ErrorCode.NOT_FOUND, f"atm_id={atm_id} does not exist") from None
+
+
+def check_atm_active(atm: Atm) -> None:
+    if not atm.active:
+        raise ApiError(ErrorCode.ATM_RETIRED, f"atm_id={atm.id} is retired")
+
+
+def get_list_revision() -> str:
+    """Return an opaque value that changes with each `increment_list_revision`."""
+    rows = AtmListRevision.objects.values_list("number", "changed_at")
+    return "".join(f"{number}@{changed_at.isoformat()}" for number, changed_at in rows)

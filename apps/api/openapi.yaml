@@ -1,0 +1,651 @@
+openapi: 3.0.3
+info:
+  title: Laafi GAB API
+  version: 1.0.0
+  description: Crowd-reported status of the ATMs of Ouagadougou.
+paths:
+  /atms:
+    get:
+      operationId: list_atms
+      description: Every active ATM with its status. Supports gzip and If-None-Match.
+      tags:
+      - atms
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AtmList'
+          description: ''
+        '304':
+          description: ETag matches
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /atms/{id}:
+    get:
+      operationId: get_atm
+      description: One active ATM with its recent comments, fault reasons and 24-hour
+        timeline.
+      parameters:
+      - in: header
+        name: X-Device-Id
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - atms
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AtmDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /health:
+    get:
+      operationId: get_health
+      description: Answers 503 when the database is unreachable.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /params:
+    get:
+      operationId: get_params
+      description: The rule parameters and the server's clock.
+      tags:
+      - params
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Params'
+          description: ''
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /reports:
+    post:
+      operationId: create_report
+      description: Files a fault or working report and returns the ATM's new status.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: header
+        name: X-Device-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportResult'
+          description: Replay of an Idempotency-Key
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: device_blocked
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: atm_retired, conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: cooldown, throttled
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+components:
+  schemas:
+    Atm:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        bank_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        note:
+          type: string
+          nullable: true
+      required:
+      - bank_id
+      - id
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - lat
+      - lon
+      - name
+      - note
+      - score
+      - state
+    AtmDetail:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        bank_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        note:
+          type: string
+          nullable: true
+        computed_at:
+          type: string
+          format: date-time
+        photo_url:
+          type: string
+          nullable: true
+          description: Path relative to the API.
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        fault_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/FaultReasonCount'
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+      required:
+      - bank_id
+      - comments
+      - computed_at
+      - fault_reasons
+      - id
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - lat
+      - lon
+      - name
+      - note
+      - photo_url
+      - score
+      - state
+      - timeline
+    AtmList:
+      type: object
+      properties:
+        computed_at:
+          type: string
+          format: date-time
+        banks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bank'
+        atms:
+          type: array
+          items:
+            $ref: '#/components/schemas/Atm'
+      required:
+      - atms
+      - banks
+      - computed_at
+    AtmState:
+      enum:
+      - OK
+      - WARNING
+      - ERROR
+      type: string
+    Bank:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 80
+        short_name:
+          type: string
+          maxLength: 5
+      required:
+      - id
+      - name
+      - short_name
+    CityBounds:
+      type: object
+      properties:
+        minLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        minLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        maxLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        maxLon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - maxLat
+      - maxLon
+      - minLat
+      - minLon
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        comment:
+          type: string
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        is_mine:
+          type: boolean
+          readOnly: true
+      required:
+      - comment
+      - created_at
+      - fault_reason
+      - id
+      - is_mine
+      - kind
+    Error:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        detail:
+          type: string
+        field_errors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        remaining_seconds:
+          type: integer
+        atm_count:
+          type: integer
+        expected_columns:
+          type: array
+          items:
+            type: string
+        found_columns:
+          type: array
+          items:
+            type: string
+      required:
+      - code
+      - detail
+    ErrorCode:
+      enum:
+      - validation_error
+      - outside_city
+      - coordinates_swapped
+      - bounds_exclude_atms
+      - invalid_image
+      - image_too_large
+      - unreadable_file
+      - empty_file
+      - too_many_rows
+      - missing_columns
+      - ambiguous_columns
+      - invalid_credentials
+      - not_authenticated
+      - permission_denied
+      - device_blocked
+      - not_found
+      - method_not_allowed
+      - atm_retired
+      - conflict
+      - payload_too_large
+      - unsupported_media_type
+      - cooldown
+      - throttled
+      - suggestion_limit
+      - server_error
+      - service_unavailable
+      type: string
+    FaultReason:
+      enum:
+      - no_cash
+      - network_error
+      - screen_off
+      - card_retained
+      - access_closed
+      type: string
+    FaultReasonCount:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/FaultReason'
+        count:
+          type: integer
+        last_reported_at:
+          type: string
+          format: date-time
+      required:
+      - count
+      - last_reported_at
+      - reason
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    Params:
+      type: object
+      properties:
+        warn_threshold:
+          type: integer
+          maximum: 100
+          minimum: 1
+        fault_threshold:
+          type: integer
+          maximum: 100
+          minimum: 1
+        decay_hours:
+          type: integer
+          maximum: 168
+          minimum: 1
+        expiry_hours:
+          type: integer
+          maximum: 168
+          minimum: 1
+        cooldown_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        city_bounds:
+          $ref: '#/components/schemas/CityBounds'
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        server_time:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - city_bounds
+      - cooldown_minutes
+      - decay_hours
+      - expiry_hours
+      - fault_threshold
+      - server_time
+      - updated_at
+      - warn_threshold
+    ReportKind:
+      enum:
+      - fault
+      - working
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        atm_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        comment:
+          type: string
+          nullable: true
+          maxLength: 280
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+      required:
+      - atm_id
+      - kind
+    ReportResult:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        atm_id:
+          type: string
+          format: uuid
+        computed_at:
+          type: string
+          format: date-time
+        cooldown_seconds:
+          type: integer
+      required:
+      - atm_id
+      - computed_at
+      - cooldown_seconds
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - score
+      - state
+    TimelineEntry:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        started_at:
+          type: string
+          format: date-time
+      required:
+      - started_at
+      - state
