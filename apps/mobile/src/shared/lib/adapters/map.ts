@@ -1,0 +1,3 @@
+import type { Position } from "../geo";
+
+export type MapViewProps = { initialCenter: Position };
