@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 
 import hypothesis
 import pytest
+from django.core.cache import cache
 from rest_framework.authtoken.models import Token
 from rest_framework.test import APIClient
 
@@ -19,6 +20,14 @@ hypothesis.settings.load_profile("seeded")
 def _isolate_process_state(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     atm_list_cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def _clear_throttle_counters(request):
+    # The cache table has no model, so the flush after a transactional test leaves its rows.
+    if {"db", "transactional_db", "live_server"} & set(request.fixturenames):
+        request.getfixturevalue("db")
+        cache.clear()
 
 
 @pytest.fixture

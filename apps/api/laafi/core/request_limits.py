@@ -12,7 +12,6 @@ Scope = dict[str, Any]
 Message = Mapping[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 
 class RequestLimitMiddleware:
@@ -20,7 +19,7 @@ class RequestLimitMiddleware:
 
     def __init__(
         self,
-        application: Application,
+        application: Callable[..., Awaitable[None]],
         *,
         max_concurrency: int,
         default_body_limit: int,

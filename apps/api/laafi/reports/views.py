@@ -57,7 +57,7 @@ class AtmDetailView(PublicAPIView):
         device_id = headers.get_optional_device_id(request)
         detail = get_atm_detail(atm_id=pk, viewer_device_id=device_id)
         serializer = AtmDetailSerializer(detail, context={"viewer_device_id": device_id})
-        return Response(serializer.data, headers={"Cache-Control": "no-store"})
+        return Response(serializer.data)
 
 
 class ReportThrottle(AddressThrottle):

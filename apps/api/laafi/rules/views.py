@@ -11,4 +11,4 @@ class ParamsView(PublicAPIView):
     @extend_schema(operation_id="get_params", responses=ParamsSerializer)
     def get(self, request: Request) -> Response:
         """The rule parameters and the server's clock."""
-        return Response(ParamsSerializer(get_params()).data, headers={"Cache-Control": "no-store"})
+        return Response(ParamsSerializer(get_params()).data)
