@@ -7,6 +7,7 @@ import { getApiUrl } from "./api-url";
 import { nativeFiles } from "./files";
 import { nativeLocation } from "./location";
 import { NativeMapView } from "./map/native-map-view";
+import { openMapsApp } from "./maps-app";
 
 export const nativeAdapters: Adapters = {
   apiUrl: getApiUrl(),
@@ -14,6 +15,7 @@ export const nativeAdapters: Adapters = {
   secureStorage: SecureStore,
   location: nativeLocation,
   files: nativeFiles,
+  openMapsApp,
   setColorScheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
   shareText: async (message) => {
     await Share.share({ message });

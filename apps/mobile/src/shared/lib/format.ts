@@ -29,12 +29,16 @@ export function formatDuration(durationMs: number): string {
   return t("format.hoursAndMinutes", { hours, minutes: padTwoDigits(minutes) });
 }
 
+/** The time since `timestamp` in one unit: "12 min", "4 h", "3 j" */
+export function formatElapsedTime(timestamp: string, now: number): string {
+  const elapsedMs = now - Date.parse(timestamp);
+  return formatDuration(elapsedMs < HOUR_MS ? elapsedMs : elapsedMs - (elapsedMs % HOUR_MS));
+}
+
 /** "à l’instant", "il y a 12 min", "il y a 4 h" */
 export function formatAge(timestamp: string, now: number): string {
-  const ageMs = now - Date.parse(timestamp);
-  if (ageMs < MINUTE_MS) return t("format.justNow");
-  const truncatedAgeMs = ageMs < HOUR_MS ? ageMs : ageMs - (ageMs % HOUR_MS);
-  return t("format.ago", { duration: formatDuration(truncatedAgeMs) });
+  if (now - Date.parse(timestamp) < MINUTE_MS) return t("format.justNow");
+  return t("format.ago", { duration: formatElapsedTime(timestamp, now) });
 }
 
 /** "3:12", or "1:03:12" from one hour. */

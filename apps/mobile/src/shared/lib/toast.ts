@@ -19,9 +19,13 @@ export function showSuccessToast(message: string, glyph: AtmState = "OK"): void 
   showToast({ message, glyph });
 }
 
+export function showWarningToast(message: string): void {
+  showToast({ message, glyph: "WARNING" });
+}
+
 /** For an action outside a form or sheet. Those show InlineError, since a sheet covers toasts. */
 export function showErrorToast(error: unknown): void {
-  showToast({ message: getErrorMessage(error), glyph: "WARNING" });
+  showWarningToast(getErrorMessage(error));
 }
 
 export function hideToast(): void {

@@ -17,7 +17,10 @@ export function SkeletonBlock({ className }: { className: string }): ReactNode {
 export function SkeletonGroup({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(0.9);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)),
+    [opacity],
+  );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { Position } from "../geo";
 import type { ThemePreference } from "../preferences";
 import type { FileAdapter } from "./files";
 import type { LocationAdapter } from "./location";
@@ -16,6 +17,8 @@ export type Adapters = {
   };
   location: LocationAdapter;
   files: FileAdapter;
+  /** Rejects when no app can show a map. */
+  openMapsApp: (destination: Position & { name: string }) => Promise<void>;
   setColorScheme: (theme: ThemePreference) => void;
   shareText: (message: string) => Promise<void>;
 };

@@ -1,0 +1,3 @@
+import type { banks as french } from "../fr/banks";
+
+export const banks: typeof french = {};

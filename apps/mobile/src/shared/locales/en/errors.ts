@@ -1,0 +1,38 @@
+import type { errors as french } from "../fr/errors";
+
+export const errors: typeof french = {
+  unknown: "Something went wrong. Try again.",
+  field: {
+    required: "This field is required.",
+    maxLength: "Too long: {{max}} characters at most.",
+  },
+  api: {
+    no_connection: "No connection, try again",
+    validation_error: "The server refused a value. Check what you entered.",
+    outside_city: "This point is outside supported city limits.",
+    coordinates_swapped: "Latitude and longitude look swapped.",
+    bounds_exclude_atms: "These bounds exclude {{atmCount}} of the active ATMs.",
+    invalid_image: "This file is not a readable image.",
+    image_too_large: "This image is over 50 megapixels.",
+    unreadable_file: "This file cannot be read. Use a GeoJSON, CSV or XLSX file.",
+    empty_file: "This file has no rows.",
+    too_many_rows: "This file has more than 5,000 rows. Split it.",
+    missing_columns: "Expected columns: {{expectedColumns}}. Found: {{foundColumns}}.",
+    ambiguous_columns: "Several columns have the same role: {{foundColumns}}. Keep only one.",
+    invalid_credentials: "Wrong e-mail or password.",
+    not_authenticated: "Your session has expired. Sign in again.",
+    permission_denied: "Your account is not allowed to do this.",
+    device_blocked: "This phone is blocked from contributing because it broke the terms.",
+    not_found: "This item no longer exists.",
+    method_not_allowed: "The server does not accept this action. Update the app.",
+    atm_retired: "This ATM has been removed from the map.",
+    conflict: "This changed in the meantime. Refresh, then try again.",
+    payload_too_large: "This upload is too large.",
+    unsupported_media_type: "The server does not accept this format. Update the app.",
+    cooldown: "You reported an ATM a moment ago. Try again in {{countdown}}.",
+    throttled: "Too many attempts. Wait a little, then try again.",
+    suggestion_limit: "You have reached today’s limit of suggestions. Try again tomorrow.",
+    server_error: "The server has a problem. Try again in a moment.",
+    service_unavailable: "The service is temporarily unavailable. Try again in a moment.",
+  },
+};

@@ -1,0 +1,3 @@
+import type { imports as french } from "../fr/imports";
+
+export const imports: typeof french = {};

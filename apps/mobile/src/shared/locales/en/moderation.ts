@@ -1,0 +1,3 @@
+import type { moderation as french } from "../fr/moderation";
+
+export const moderation: typeof french = {};

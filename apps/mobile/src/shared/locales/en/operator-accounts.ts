@@ -1,0 +1,3 @@
+import type { operatorAccounts as french } from "../fr/operator-accounts";
+
+export const operatorAccounts: typeof french = {};

@@ -1,0 +1,3 @@
+import type { operator as french } from "../fr/operator";
+
+export const operator: typeof french = {};

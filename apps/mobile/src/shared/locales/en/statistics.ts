@@ -1,0 +1,3 @@
+import type { statistics as french } from "../fr/statistics";
+
+export const statistics: typeof french = {};

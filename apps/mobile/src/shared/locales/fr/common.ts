@@ -1,0 +1,21 @@
+export const common = {
+  back: "Retour",
+  backToMap: "Revenir à la carte",
+  cancel: "Annuler",
+  close: "Fermer",
+  retry: "Réessayer",
+  save: "Enregistrer",
+  search: "Rechercher",
+  clearSearch: "Effacer la recherche",
+  settings: "Réglages",
+  loading: "Chargement",
+  offline: "Hors ligne",
+  serverUnavailable: "Serveur indisponible",
+  lastUpdated: "Dernière mise à jour {{time}}",
+  discard: {
+    title: "Abandonner la saisie ?",
+    message: "Ce que vous avez saisi sera perdu.",
+    confirm: "Abandonner",
+    keep: "Continuer la saisie",
+  },
+};

@@ -1,0 +1,38 @@
+export const errors = {
+  unknown: "Une erreur est survenue. Réessayez.",
+  field: {
+    required: "Ce champ est obligatoire.",
+    maxLength: "Texte trop long : {{max}} caractères au maximum.",
+  },
+  api: {
+    no_connection: "Pas de connexion, réessayez",
+    validation_error: "Le serveur a refusé une valeur. Vérifiez votre saisie.",
+    outside_city: "Ce point est en dehors de la ville couverte.",
+    coordinates_swapped: "La latitude et la longitude semblent inversées.",
+    bounds_exclude_atms: "Ces limites excluent {{atmCount}} GAB en activité.",
+    invalid_image: "Ce fichier n’est pas une image lisible.",
+    image_too_large: "Cette image dépasse 50 mégapixels.",
+    unreadable_file: "Ce fichier est illisible. Utilisez un fichier GeoJSON, CSV ou XLSX.",
+    empty_file: "Ce fichier ne contient aucune ligne.",
+    too_many_rows: "Ce fichier dépasse 5 000 lignes. Scindez-le.",
+    missing_columns:
+      "Colonnes attendues : {{expectedColumns}}. Colonnes trouvées : {{foundColumns}}.",
+    ambiguous_columns:
+      "Plusieurs colonnes ont le même rôle : {{foundColumns}}. Gardez-en une seule.",
+    invalid_credentials: "Adresse e-mail ou mot de passe incorrect.",
+    not_authenticated: "Votre session a expiré. Reconnectez-vous.",
+    permission_denied: "Votre compte n’a pas accès à cette action.",
+    device_blocked: "Les envois depuis ce téléphone sont bloqués pour non-respect des conditions.",
+    not_found: "Cet élément n’existe plus.",
+    method_not_allowed: "Le serveur n’accepte pas cette action. Mettez l’application à jour.",
+    atm_retired: "Ce GAB a été retiré de la carte.",
+    conflict: "Ces données ont changé entre-temps. Actualisez, puis réessayez.",
+    payload_too_large: "Cet envoi est trop volumineux.",
+    unsupported_media_type: "Le serveur n’accepte pas ce format. Mettez l’application à jour.",
+    cooldown: "Vous venez de signaler un GAB. Réessayez dans {{countdown}}.",
+    throttled: "Trop de tentatives. Patientez un peu, puis réessayez.",
+    suggestion_limit: "Vous avez atteint la limite de propositions du jour. Réessayez demain.",
+    server_error: "Le serveur a un problème. Réessayez dans un instant.",
+    service_unavailable: "Le service est momentanément indisponible. Réessayez dans un instant.",
+  },
+};

@@ -1,0 +1,15 @@
+export const format = {
+  number: "{{value, number}}",
+  meters: "{{value}} m",
+  kilometers: "{{value}} km",
+  minutes: "{{value}} min",
+  hours: "{{value}} h",
+  hoursAndMinutes: "{{hours}} h {{minutes}}",
+  days: "{{value}} j",
+  justNow: "à l’instant",
+  ago: "il y a {{duration}}",
+  date: "{{date, datetime(day: numeric; month: short)}}",
+  dateTime: "le {{date}} à {{time}}",
+  today: "à {{time}}",
+  yesterday: "hier à {{time}}",
+};

@@ -1,0 +1,12 @@
+export const nearby = {
+  title: "À proximité",
+  search: "Nom, banque ou quartier",
+  noSearchMatch: "Aucun GAB ne correspond à votre recherche.",
+  location: {
+    undetermined: "Activer la localisation pour trier par distance",
+    denied: "Autoriser la localisation pour trier par distance",
+    blocked: "Autoriser la localisation dans les réglages du téléphone",
+    servicesOff: "Allumer la localisation du téléphone pour trier par distance",
+    granted: "Recherche de votre position…",
+  },
+};

@@ -1,0 +1,5 @@
+export const shell = {
+  mapTab: "Carte",
+  notFound: "Cette page n’existe pas.",
+  crash: "L’application a rencontré un problème.",
+};
