@@ -1,8 +1,8 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
 const SOURCE_DIRECTORY = "./apps/mobile/src";

@@ -1,0 +1,1 @@
+module.exports = require("@laafi/mobile/babel.config");
