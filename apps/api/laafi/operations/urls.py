@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.operations import views
+
+urlpatterns = [
+    path("interventions", views.InterventionView.as_view()),
+]
