@@ -112,6 +112,93 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: service_unavailable
+  /interventions:
+    post:
+      operationId: create_intervention
+      description: Marks an ATM as serviced, which returns it to OK.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - interventions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InterventionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AtmStatusEvent'
+          description: Replay of an Idempotency-Key
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AtmStatusEvent'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: atm_retired, conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
   /params:
     get:
       operationId: get_params
@@ -378,6 +465,39 @@ components:
       - WARNING
       - ERROR
       type: string
+    AtmStatusEvent:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        atm_id:
+          type: string
+          format: uuid
+        computed_at:
+          type: string
+          format: date-time
+      required:
+      - atm_id
+      - computed_at
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - score
+      - state
     Bank:
       type: object
       properties:
@@ -536,6 +656,14 @@ components:
           type: string
       required:
       - status
+    InterventionRequest:
+      type: object
+      properties:
+        atm_id:
+          type: string
+          format: uuid
+      required:
+      - atm_id
     Params:
       type: object
       properties:
@@ -649,3 +777,9 @@ components:
       required:
       - started_at
       - state
+  securitySchemes:
+    tokenAuth:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: Token-based authentication with required prefix "Token"
