@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.privacy.views import DeviceCommentsView
+
+urlpatterns = [path("device/comments", DeviceCommentsView.as_view())]
