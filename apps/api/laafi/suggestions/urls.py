@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.suggestions import views
+
+urlpatterns = [
+    path("suggestions", views.SuggestionView.as_view()),
+    path("admin/suggestions", views.SuggestionQueueView.as_view()),
+    path("admin/suggestions/<uuid:pk>/accept", views.SuggestionAcceptView.as_view()),
+    path("admin/suggestions/<uuid:pk>/dismiss", views.SuggestionDismissView.as_view()),
+]
