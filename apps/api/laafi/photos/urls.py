@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.photos.views import AtmPhotoView
+
+urlpatterns = [path("atms/<uuid:pk>/photo", AtmPhotoView.as_view())]

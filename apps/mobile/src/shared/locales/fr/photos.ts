@@ -1,1 +1,24 @@
-export const photos = {};
+export const photos = {
+  title: "Photo du GAB",
+  advice: "Cadrez l’entrée, sans visage ni plaque.",
+  purpose: "Elle aide à trouver l’entrée.",
+  add: "Ajouter une photo",
+  change: "Modifier la photo",
+  take: "Prendre une photo",
+  choose: "Choisir dans la galerie",
+  uploading: "Envoi de la photo…",
+  saved: "Photo enregistrée.",
+  removed: "Photo supprimée.",
+  tooLarge: "Cette photo dépasse 10 Mo. Choisissez-en une autre.",
+  cameraDenied: "Autorisez l’appareil photo dans les réglages du téléphone.",
+  openSettings: "Ouvrir les réglages",
+  description: "Photo de « {{atmName}} »",
+  enlarge: "Agrandir la photo",
+  loadFailed: "Photo non chargée. Réessayer",
+  remove: {
+    action: "Supprimer la photo",
+    title: "Supprimer la photo de ce GAB ?",
+    message: "La fiche du GAB s’affichera sans photo.",
+    confirm: "Supprimer",
+  },
+};

@@ -1,0 +1,47 @@
+import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
+
+import { hasErrorCode } from "@/shared/lib/api/api-error";
+import { getErrorMessage } from "@/shared/lib/api/error-message";
+import { useSingleFlight } from "@/shared/lib/use-single-flight";
+
+import { CameraPermissionError, pickPhoto, type PhotoSource } from "./pick-photo";
+
+const FILE_REFUSAL_CODES = ["payload_too_large", "image_too_large", "invalid_image"] as const;
+
+type PhotoPicker = {
+  takePhoto: () => Promise<void>;
+  choosePhoto: () => Promise<void>;
+  /** Saves the same photo again. Defined after a failure that the file did not cause. */
+  retrySave: (() => void) | undefined;
+  isSaving: boolean;
+  isCameraDenied: boolean;
+  errorMessage: string | undefined;
+};
+
+function getPhotoErrorMessage(error: Error): string {
+  if (error instanceof CameraPermissionError) return t("photos.cameraDenied");
+  return hasErrorCode(error, "payload_too_large") ? t("photos.tooLarge") : getErrorMessage(error);
+}
+
+export function usePhotoPicker(savePhoto: (uri: string) => Promise<void>): PhotoPicker {
+  const saving = useMutation({ mutationFn: (uri: string) => savePhoto(uri) });
+  const picking = useMutation({ mutationFn: pickPhoto, onMutate: saving.reset });
+
+  async function pickAndSave(source: PhotoSource): Promise<void> {
+    // A rejection is rendered from picking.error.
+    const uri = await picking.mutateAsync(source).catch(() => null);
+    if (uri) saving.mutate(uri);
+  }
+
+  const error = picking.error ?? saving.error;
+  const isFileRefused = FILE_REFUSAL_CODES.some((code) => hasErrorCode(error, code));
+  return {
+    takePhoto: useSingleFlight(() => pickAndSave("camera")),
+    choosePhoto: useSingleFlight(() => pickAndSave("library")),
+    retrySave: saving.isError && !isFileRefused ? () => saving.mutate(saving.variables) : undefined,
+    isSaving: saving.isPending,
+    isCameraDenied: error instanceof CameraPermissionError,
+    errorMessage: error ? getPhotoErrorMessage(error) : undefined,
+  };
+}
