@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.statistics.views import StatisticsView
+
+urlpatterns = [path("operator/statistics", StatisticsView.as_view())]
