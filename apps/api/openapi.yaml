@@ -1304,6 +1304,405 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: service_unavailable
+  /operator/atms:
+    get:
+      operationId: list_operator_atms
+      description: The active ATMs of a bank, with the start of their current state.
+      parameters:
+      - in: query
+        name: bank_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the operator's bank, or to the whole city for an
+          admin.
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperatorAtmList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /operator/atms/{id}:
+    get:
+      operationId: get_operator_atm
+      description: One ATM of the bank, active or retired.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperatorAtmDetail'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /operator/interventions:
+    get:
+      operationId: list_operator_interventions
+      description: The interventions on a bank's ATMs, or on one of them, newest first.
+      parameters:
+      - in: query
+        name: atm_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: bank_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the operator's bank, or to the whole city for an
+          admin.
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInterventionList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /operator/reports:
+    get:
+      operationId: list_operator_reports
+      description: The reports on a bank's ATMs, or on one of them, newest first.
+      parameters:
+      - in: query
+        name: atm_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: bank_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the operator's bank, or to the whole city for an
+          admin.
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOperatorReportList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /operator/reports/export:
+    get:
+      operationId: export_operator_reports
+      description: A bank's reports of the last `days` calendar days, as CSV.
+      parameters:
+      - in: query
+        name: bank_id
+        schema:
+          type: string
+          format: uuid
+        description: Required for an admin.
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          type: integer
+          default: 30
+      - in: query
+        name: language
+        schema:
+          enum:
+          - fr
+          - en
+          type: string
+          default: fr
+          minLength: 1
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /operator/statistics:
+    get:
+      operationId: get_statistics
+      description: Availability of the active ATMs over the last `days` calendar days.
+      parameters:
+      - in: query
+        name: bank_id
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the operator's bank, or to the whole city for an
+          admin.
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          type: integer
+          default: 30
+      tags:
+      - operator
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statistics'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
   /params:
     get:
       operationId: get_params
@@ -1719,6 +2118,26 @@ components:
       - atms
       - banks
       - computed_at
+    AtmOutageTotal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        bank_name:
+          type: string
+        outage_count:
+          type: integer
+        outage_seconds:
+          type: integer
+      required:
+      - bank_name
+      - id
+      - name
+      - outage_count
+      - outage_seconds
     AtmState:
       enum:
       - OK
@@ -1871,6 +2290,21 @@ components:
       - id
       - is_mine
       - kind
+    DayAvailability:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        availability:
+          type: number
+          format: double
+          nullable: true
+          description: Share of ATM-time outside ERROR, from 0 to 1. Null when there
+            was no ATM.
+      required:
+      - availability
+      - date
     Error:
       type: object
       properties:
@@ -1957,6 +2391,28 @@ components:
           type: string
       required:
       - status
+    Intervention:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        atm_id:
+          type: string
+          format: uuid
+        operator_email:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - atm_id
+      - created_at
+      - id
+      - operator_email
     InterventionRequest:
       type: object
       properties:
@@ -1972,6 +2428,210 @@ components:
           type: integer
       required:
       - muted_author_count
+    OperatorAtm:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        bank_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        note:
+          type: string
+          nullable: true
+        state_since:
+          type: string
+          format: date-time
+        main_fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+          description: The most frequent reason among the reports that still count.
+      required:
+      - bank_id
+      - id
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - lat
+      - lon
+      - main_fault_reason
+      - name
+      - note
+      - score
+      - state
+      - state_since
+    OperatorAtmDetail:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AtmState'
+        score:
+          type: integer
+        last_report_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_report_kind:
+          allOf:
+          - $ref: '#/components/schemas/ReportKind'
+          nullable: true
+        last_reset_at:
+          type: string
+          format: date-time
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        bank_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        note:
+          type: string
+          nullable: true
+        state_since:
+          type: string
+          format: date-time
+        main_fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+          description: The most frequent reason among the reports that still count.
+        computed_at:
+          type: string
+          format: date-time
+        active:
+          type: boolean
+        photo_url:
+          type: string
+          nullable: true
+          description: Path relative to the API.
+      required:
+      - active
+      - bank_id
+      - computed_at
+      - id
+      - last_report_at
+      - last_report_kind
+      - last_reset_at
+      - lat
+      - lon
+      - main_fault_reason
+      - name
+      - note
+      - photo_url
+      - score
+      - state
+      - state_since
+    OperatorAtmList:
+      type: object
+      properties:
+        computed_at:
+          type: string
+          format: date-time
+        bank:
+          allOf:
+          - $ref: '#/components/schemas/Bank'
+          nullable: true
+          description: Null for the whole city.
+        atms:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperatorAtm'
+      required:
+      - atms
+      - bank
+      - computed_at
+    OperatorReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        atm_id:
+          type: string
+          format: uuid
+        atm_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - atm_id
+      - atm_name
+      - comment
+      - created_at
+      - fault_reason
+      - id
+      - kind
+    PaginatedInterventionList:
+      type: object
+      required:
+      - next_cursor
+      - results
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Intervention'
+    PaginatedOperatorReportList:
+      type: object
+      required:
+      - next_cursor
+      - results
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperatorReport'
     Params:
       type: object
       properties:
@@ -2084,6 +2744,18 @@ components:
           description: Path relative to the API.
       required:
       - photo_url
+    ReasonTotal:
+      type: object
+      properties:
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        report_count:
+          type: integer
+      required:
+      - reason
+      - report_count
     ReportKind:
       enum:
       - fault
@@ -2144,6 +2816,48 @@ components:
       - last_reset_at
       - score
       - state
+    Statistics:
+      type: object
+      properties:
+        bank:
+          allOf:
+          - $ref: '#/components/schemas/Bank'
+          nullable: true
+          description: Null for the whole city.
+        atm_count:
+          type: integer
+        availability:
+          type: number
+          format: double
+          nullable: true
+          description: Share of ATM-time outside ERROR, from 0 to 1. Null when there
+            was no ATM.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayAvailability'
+        outage_count:
+          type: integer
+        median_servicing_seconds:
+          type: integer
+          nullable: true
+        fault_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReasonTotal'
+        worst_atms:
+          type: array
+          items:
+            $ref: '#/components/schemas/AtmOutageTotal'
+      required:
+      - atm_count
+      - availability
+      - bank
+      - days
+      - fault_reasons
+      - median_servicing_seconds
+      - outage_count
+      - worst_atms
     Suggestion:
       type: object
       properties:
