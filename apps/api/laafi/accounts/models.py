@@ -17,6 +17,9 @@ class Role(models.TextChoices):
     ADMIN = "admin"
 
 
+STAFF_ROLES = [Role.OPERATOR.value, Role.ADMIN.value]
+
+
 class Language(models.TextChoices):
     FRENCH = "fr"
     ENGLISH = "en"
@@ -32,10 +35,16 @@ class UserManager(BaseUserManager["User"]):
 
     @transaction.atomic
     def create_user(
-        self, *, email: str, password: str | None, role: Role, bank: Bank | None = None
+        self,
+        *,
+        email: str,
+        password: str | None,
+        role: Role,
+        bank: Bank | None = None,
+        language: Language = Language.FRENCH,
     ) -> "User":
         """Create a staff account and its Profile. `password=None` sets an unusable password."""
-        user = self.model(email=self.normalize_email(email))
+        user = self.model(email=self.normalize_email(email), language=language)
         user.set_password(password)
         user.save()
         Profile.objects.create(account=user, role=role, bank=bank)
@@ -62,6 +71,10 @@ class User(UUIDModel, AbstractBaseUser):
         constraints = [
             models.UniqueConstraint(Lower("email"), name="user_email_unique_ignoring_case")
         ]
+
+    @property
+    def invitation_pending(self) -> bool:
+        return self.profile.role == Role.OPERATOR and not self.has_usable_password()
 
 
 class Profile(models.Model):

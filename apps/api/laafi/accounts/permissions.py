@@ -6,7 +6,7 @@ from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from laafi.accounts.models import Role, User
+from laafi.accounts.models import STAFF_ROLES, Role, User
 
 
 class HasBankId(Protocol):
@@ -21,7 +21,7 @@ def get_staff_user(request: Request) -> User:
 
 class IsStaff(BasePermission):
     def has_permission(self, request: Request, view: APIView) -> bool:
-        return get_staff_user(request).profile.role in (Role.OPERATOR, Role.ADMIN)
+        return get_staff_user(request).profile.role in STAFF_ROLES
 
 
 class IsAdmin(BasePermission):
