@@ -7,6 +7,7 @@ import { useEffect, useState } from "react";
 import { useFavorites, useFilters } from "@/features/atms/lib/use-filters";
 import { usePendingVisit } from "@/features/atms/lib/visit";
 import { restoreOfflineCache } from "@/features/atms/services/offline-cache";
+import { restoreSession } from "@/features/auth/lib/session";
 import { useStoredCooldown } from "@/features/reports/lib/cooldown";
 import { usePreferences } from "@/shared/lib/preferences";
 import { useClockOffset } from "@/shared/lib/server-clock";
@@ -28,6 +29,7 @@ export function useAppStartup(): boolean {
     void Promise.allSettled([
       loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold }),
       restoreOfflineCache(),
+      restoreSession(),
       ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
     ]).then(() => setIsReady(true));
   }, []);

@@ -1,0 +1,29 @@
+import type { PasswordChangeRequest } from "@laafi/api-types";
+import { useTranslation } from "react-i18next";
+import { z } from "zod/v3";
+
+import { goBack } from "@/shared/lib/navigation";
+import { showSuccessToast } from "@/shared/lib/toast";
+import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
+
+import { changePassword } from "../services/credentials";
+import { createPasswordSchema, getPasswordFieldError } from "./credential-fields";
+
+export function useChangePasswordForm(): ApiForm<PasswordChangeRequest> {
+  const { t } = useTranslation();
+  return useApiForm({
+    schema: z.object({
+      current_password: createPasswordSchema(),
+      new_password: createPasswordSchema(),
+    }),
+    defaultValues: { current_password: "", new_password: "" },
+    sendValues: changePassword,
+    getFieldError: (error) =>
+      getPasswordFieldError(error, "current_password") ??
+      getPasswordFieldError(error, "new_password"),
+    onSuccess: () => {
+      showSuccessToast(t("auth.changePassword.success"));
+      goBack();
+    },
+  });
+}
