@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.overview.views import OverviewView
+
+urlpatterns = [path("admin/overview", OverviewView.as_view())]

@@ -1,4 +1,6 @@
-export const banks = {
+import type { banks as french } from "../fr/banks";
+
+export const banks: typeof french = {
   title: "Banks",
   label: "Bank",
   choose: "Choose a bank",
