@@ -15,7 +15,6 @@ export const settings: typeof french = {
   },
   terms: "Terms of use",
   privacyPolicy: "Privacy policy",
-  staffArea: "Bank staff area",
   mutes: {
     row: "Muted authors",
     title_one: "Unmute the muted author?",

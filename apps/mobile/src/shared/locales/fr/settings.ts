@@ -13,7 +13,6 @@ export const settings = {
   },
   terms: "Conditions d’utilisation",
   privacyPolicy: "Politique de confidentialité",
-  staffArea: "Espace banque",
   mutes: {
     row: "Auteurs masqués",
     title_one: "Réafficher l’auteur masqué ?",
