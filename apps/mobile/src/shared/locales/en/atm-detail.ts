@@ -8,6 +8,8 @@ export const atmDetail: typeof french = {
   activeFaults_zero: "No active fault reports",
   activeFaults_one: "{{count}} active fault report",
   activeFaults_other: "{{count}} active fault reports",
+  faultReason_one: "{{reason}}",
+  faultReason_other: "{{reason}} × {{count}}",
   lastReport: "Last report {{age}}",
   timeline: {
     start: "24 h ago",

@@ -6,6 +6,8 @@ export const atmDetail = {
   activeFaults_zero: "Aucun signalement de panne actif",
   activeFaults_one: "{{count}} signalement actif",
   activeFaults_other: "{{count}} signalements actifs",
+  faultReason_one: "{{reason}}",
+  faultReason_other: "{{reason}} × {{count}}",
   lastReport: "Dernier signalement {{age}}",
   timeline: {
     start: "Il y a 24 h",
