@@ -5,4 +5,4 @@ from laafi.accounts.models import Role, User
 
 def list_operators() -> QuerySet[User]:
     operators = User.objects.filter(profile__role=Role.OPERATOR)
-    return operators.select_related("profile__bank").order_by("-is_active", "email")
+    return operators.select_related("profile__bank").order_by("email")

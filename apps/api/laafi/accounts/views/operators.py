@@ -23,7 +23,7 @@ class OperatorListView(APIView):
 
     @extend_schema(operation_id="list_operators", responses=OperatorAccountSerializer(many=True))
     def get(self, request: Request) -> Response:
-        """Every operator: active ones first, then by e-mail address."""
+        """Every operator, deactivated ones included, by e-mail address."""
         return Response(OperatorAccountSerializer(list_operators(), many=True).data)
 
     @extend_schema(

@@ -5,9 +5,9 @@ import { queryClient } from "@/shared/lib/api/query-client";
 import { getLanguage } from "@/shared/lib/i18n";
 import { usePreferences } from "@/shared/lib/preferences";
 
+import { saveSession, useSession } from "./session";
 import { accountQuery, updateAccount } from "../services/account";
 import { STAFF_KEY } from "../services/staff-api";
-import { saveSession, useSession } from "./session";
 
 /** Applies a reassignment to the session, and makes the account's mail follow the app's language. */
 export function useAccountSync(): void {

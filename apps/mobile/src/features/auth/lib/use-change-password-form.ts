@@ -6,8 +6,8 @@ import { goBack } from "@/shared/lib/navigation";
 import { showSuccessToast } from "@/shared/lib/toast";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
-import { changePassword } from "../services/credentials";
 import { createPasswordSchema, getPasswordFieldError } from "./credential-fields";
+import { changePassword } from "../services/credentials";
 
 export function useChangePasswordForm(): ApiForm<PasswordChangeRequest> {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { z } from "zod/v3";
 import { playHaptic } from "@/shared/lib/haptics";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
-import { requestPasswordReset } from "../services/credentials";
 import { createEmailSchema } from "./credential-fields";
+import { requestPasswordReset } from "../services/credentials";
 
 export function useForgotPasswordForm(defaultEmail: string): ApiForm<PasswordResetRequest> {
   return useApiForm({

@@ -4,8 +4,8 @@ import { z } from "zod/v3";
 import { playHaptic } from "@/shared/lib/haptics";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
-import { signIn } from "../services/credentials";
 import { createEmailSchema, createPasswordSchema } from "./credential-fields";
+import { signIn } from "../services/credentials";
 
 export function useSignInForm(): ApiForm<LoginRequest> {
   return useApiForm({

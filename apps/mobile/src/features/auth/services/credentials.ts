@@ -2,8 +2,8 @@ import type { LoginRequest, PasswordChangeRequest, PasswordResetRequest } from "
 
 import { fetchData, sendRequest } from "@/shared/lib/api/client";
 
-import { saveSession } from "../lib/session";
 import { endSession, fetchStaffData, sendStaffRequest } from "./staff-api";
+import { saveSession } from "../lib/session";
 
 export async function signIn(body: LoginRequest): Promise<void> {
   await saveSession(await fetchData((api) => api.POST("/auth/login", { body })));

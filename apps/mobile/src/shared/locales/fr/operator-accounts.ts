@@ -1,1 +1,50 @@
-export const operatorAccounts = {};
+export const operatorAccounts = {
+  title: "Opérateurs",
+  search: "Adresse e-mail ou banque",
+  empty:
+    "Aucun opérateur pour l’instant. Ajoutez-en un pour que sa banque indique ses réparations.",
+  noMatch: "Aucun opérateur ne correspond à cette recherche.",
+  status: { active: "Actif", invited: "Invité", deactivated: "Désactivé" },
+  create: {
+    action: "Ajouter un opérateur",
+    title: "Nouvel opérateur",
+    access: "Accès",
+    methods: { invitation: "Invitation", password: "Mot de passe" },
+    invitationHint: "L’opérateur reçoit par e-mail un lien pour choisir son mot de passe.",
+    passwordHint: "Aucun e-mail n’est envoyé : transmettez-lui ce mot de passe vous-même.",
+    languages: { fr: "Invitation en français", en: "Invitation en anglais" },
+    submit: { invitation: "Envoyer l’invitation", password: "Créer le compte" },
+    emailTaken: "Un compte existe déjà avec cette adresse.",
+    success: "Compte créé pour {{email}}.",
+  },
+  detail: {
+    title: "Opérateur",
+    lastSignIn: "Dernière connexion {{time}}",
+    neverSignedIn: "Aucune connexion pour l’instant",
+    reassigned: "Opérateur rattaché à {{bank}}.",
+  },
+  actions: {
+    resendInvitation: {
+      label: "Renvoyer l’invitation",
+      title: "Renvoyer l’invitation ?",
+      message: "Un nouveau lien pour choisir un mot de passe sera envoyé à cette adresse.",
+      confirm: "Renvoyer",
+      success: "Invitation envoyée à {{email}}.",
+    },
+    deactivate: {
+      label: "Désactiver le compte",
+      title: "Désactiver ce compte ?",
+      message:
+        "L’opérateur est déconnecté aussitôt et ne reçoit plus d’alertes. Ses interventions restent dans l’historique.",
+      confirm: "Désactiver",
+      success: "Compte désactivé.",
+    },
+    reactivate: {
+      label: "Réactiver le compte",
+      title: "Réactiver ce compte ?",
+      message: "L’opérateur pourra de nouveau se connecter et intervenir sur les GAB de sa banque.",
+      confirm: "Réactiver",
+      success: "Compte réactivé.",
+    },
+  },
+};

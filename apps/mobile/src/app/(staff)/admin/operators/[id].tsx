@@ -1,0 +1,1 @@
+export { OperatorAccountScreen as default } from "@/features/operator-accounts/screens/operator-account-screen";

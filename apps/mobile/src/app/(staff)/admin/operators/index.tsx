@@ -1,0 +1,1 @@
+export { OperatorListScreen as default } from "@/features/operator-accounts/screens/operator-list-screen";

@@ -1,0 +1,1 @@
+export { NewOperatorScreen as default } from "@/features/operator-accounts/screens/new-operator-screen";
