@@ -19,6 +19,7 @@ export const browserLocation: LocationAdapter = {
   getAccess: async () => readLocation().access,
   requestAccess: async () =>
     localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...readLocation(), access: "granted" })),
+  getPrecisePosition: async () => readLocation().position,
   watchPosition: async (onPosition) => {
     const timer = setTimeout(() => onPosition(readLocation().position));
     return { remove: () => clearTimeout(timer) };

@@ -2,6 +2,7 @@ import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 
 import type { LocationAccess, LocationAdapter } from "@/shared/lib/adapters/location";
+import type { Position } from "@/shared/lib/geo";
 import { MINUTE_MS } from "@/shared/lib/time";
 
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -27,6 +28,10 @@ async function enableLocationServices(): Promise<void> {
   await Location.enableNetworkProviderAsync().catch(() => undefined);
 }
 
+function toPosition({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lon: coords.longitude };
+}
+
 export const nativeLocation: LocationAdapter = {
   getAccess,
   requestAccess: async () => {
@@ -35,13 +40,15 @@ export const nativeLocation: LocationAdapter = {
     if (access === "servicesOff") return enableLocationServices();
     await Location.requestForegroundPermissionsAsync();
   },
+  getPrecisePosition: async () =>
+    toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
   watchPosition: async (onPosition) => {
-    const emitPosition = ({ coords }: Location.LocationObject): void =>
-      onPosition({ lat: coords.latitude, lon: coords.longitude });
     const lastLocation = await Location.getLastKnownPositionAsync({
       maxAge: LAST_POSITION_MAX_AGE_MS,
     });
-    if (lastLocation) emitPosition(lastLocation);
-    return Location.watchPositionAsync(WATCH_OPTIONS, emitPosition);
+    if (lastLocation) onPosition(toPosition(lastLocation));
+    return Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
+      onPosition(toPosition(location)),
+    );
   },
 };
