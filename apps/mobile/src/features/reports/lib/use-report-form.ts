@@ -1,11 +1,10 @@
 import type { FaultReason, ReportKind } from "@laafi/api-types";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { FAULT_REASONS } from "@/features/atms/lib/fault-reasons";
-import { countCharacters } from "@/shared/lib/text";
+import { createTextSchema } from "@/shared/lib/text-schema";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
 import { showReportToast } from "./report-toast";
@@ -21,18 +20,11 @@ export function useReportForm(options: {
   onSent: () => void;
 }): ApiForm<ReportFormValues> {
   const { atmId, kind, onSent } = options;
-  const { t } = useTranslation();
   const [idempotencyKey] = useState(randomUUID);
 
   return useApiForm({
     schema: z.object({
-      comment: z
-        .string()
-        .trim()
-        .refine(
-          (comment) => countCharacters(comment) <= MAX_COMMENT_LENGTH,
-          t("errors.field.maxLength", { max: MAX_COMMENT_LENGTH }),
-        ),
+      comment: createTextSchema(MAX_COMMENT_LENGTH),
       faultReason: z.enum(FAULT_REASONS).nullable(),
     }),
     defaultValues: { comment: "", faultReason: null },

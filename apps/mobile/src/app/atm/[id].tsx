@@ -1,0 +1,1 @@
+export { AtmDetailScreen as default } from "@/features/atm-detail/screens/atm-detail-screen";

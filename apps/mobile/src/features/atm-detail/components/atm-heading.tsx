@@ -1,0 +1,39 @@
+import type { Atm } from "@laafi/api-types";
+import Navigation from "lucide-react-native/icons/navigation";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useBanksById } from "@/features/atms/lib/use-atm-data";
+import { openInMapsApp } from "@/features/atms/lib/visit";
+import { IconButton } from "@/shared/components/ui/icon-button";
+import { Typography } from "@/shared/components/ui/typography";
+import { formatDistance } from "@/shared/lib/format";
+import { getDistanceMeters } from "@/shared/lib/geo";
+import { useLocation } from "@/shared/lib/location";
+import { joinDetails } from "@/shared/lib/text";
+
+export function AtmHeading({ atm }: { atm: Atm }): ReactNode {
+  const { t } = useTranslation();
+  const bank = useBanksById().get(atm.bank_id);
+  const position = useLocation((location) => location.position);
+  const distance = position && formatDistance(getDistanceMeters(position, atm));
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1 gap-0.5">
+        <Typography role="heading" variant="title">
+          {atm.name}
+        </Typography>
+        <Typography variant="label" color="muted">
+          {joinDetails([bank?.name, distance, atm.note])}
+        </Typography>
+      </View>
+      <IconButton
+        variant="primary"
+        icon={Navigation}
+        label={t("atms.openInMapsApp")}
+        onPress={() => openInMapsApp(atm)}
+      />
+    </View>
+  );
+}
