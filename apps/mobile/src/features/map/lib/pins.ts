@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 
 import type { MapPin, PinSize } from "@/shared/lib/adapters/map";
-import { sortByKey } from "@/shared/lib/sort";
 
 import { getPixelsPerDegree } from "./camera";
 
@@ -18,7 +17,7 @@ export function getPinLabel({ name, state }: MapPin, t: TFunction): string {
   return `${name}, ${t(`atms.state.${state}`)}`;
 }
 
-/** The pins that a tap on `pinId` may have meant, including that pin, nearest first. */
+/** The pins that a tap on `pinId` may have meant, including that pin. */
 export function findOverlappingPinIds(
   pins: readonly MapPin[],
   pinId: string,
@@ -27,8 +26,7 @@ export function findOverlappingPinIds(
   const pressedPin = pins.find(({ id }) => id === pinId);
   if (!pressedPin) return [];
   const maxDegrees = OVERLAP_DISTANCES[getPinSize(zoom)] / getPixelsPerDegree(zoom);
-  const getDegrees = ({ lat, lon }: MapPin): number =>
-    Math.hypot(lat - pressedPin.lat, lon - pressedPin.lon);
-  const overlappingPins = pins.filter((pin) => getDegrees(pin) < maxDegrees);
-  return sortByKey(overlappingPins, getDegrees).map(({ id }) => id);
+  return pins
+    .filter(({ lat, lon }) => Math.hypot(lat - pressedPin.lat, lon - pressedPin.lon) < maxDegrees)
+    .map(({ id }) => id);
 }

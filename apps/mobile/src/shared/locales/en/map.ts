@@ -7,8 +7,9 @@ export const map: typeof french = {
   refreshed: "The map is up to date.",
   centerOnUser: "Centre on my position",
   centerOnCity: "Centre on Ouagadougou",
-  overlapTitle: "{{atmCount}} ATMs here",
+  overlapTitle: "{{atms}} here",
   card: {
+    loading: "Loading ATMs…",
     recommended: "Recommended ATM near you",
     recommendedAt: "ATM recommended {{time}}",
     nothingToRecommend: "No ATM to recommend: all have had a fault reported recently.",

@@ -5,8 +5,9 @@ export const map = {
   refreshed: "La carte est à jour.",
   centerOnUser: "Centrer sur ma position",
   centerOnCity: "Centrer sur Ouagadougou",
-  overlapTitle: "{{atmCount}} GAB à cet endroit",
+  overlapTitle: "{{atms}} à cet endroit",
   card: {
+    loading: "Chargement des GAB…",
     recommended: "GAB conseillé près de vous",
     recommendedAt: "GAB conseillé {{time}}",
     nothingToRecommend: "Aucun GAB à conseiller : tous ont eu une panne signalée récemment.",

@@ -1,0 +1,57 @@
+import Navigation from "lucide-react-native/icons/navigation";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { BankAvatar } from "@/features/atms/components/bank-avatar";
+import { EvidenceLine } from "@/features/atms/components/evidence-line";
+import { openAtmDetail } from "@/features/atms/lib/navigation";
+import type { Recommendation } from "@/features/atms/lib/recommendation";
+import { useAtmList, useBanksById, useStaleCause } from "@/features/atms/lib/use-atm-data";
+import { openInMapsApp } from "@/features/atms/lib/visit";
+import { IconButton } from "@/shared/components/ui/icon-button";
+import { Typography } from "@/shared/components/ui/typography";
+import { formatCalendarTime, formatDistance } from "@/shared/lib/format";
+import { useServerNow } from "@/shared/lib/server-clock";
+
+export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNode {
+  const { t } = useTranslation();
+  const bank = useBanksById().get(atm.bank_id);
+  const { dataUpdatedAt } = useAtmList();
+  const isStale = useStaleCause() !== null;
+  const now = useServerNow();
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-4">
+      <Typography role="heading" variant="tab" color="muted">
+        {isStale
+          ? t("map.card.recommendedAt", { time: formatCalendarTime(dataUpdatedAt, now) })
+          : t("map.card.recommended")}
+      </Typography>
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role="button"
+          onPress={() => openAtmDetail(atm.id)}
+          className="flex-1 flex-row items-center gap-3.5 active:opacity-60"
+        >
+          <BankAvatar shortName={bank?.short_name} state={atm.state} />
+          <View className="flex-1">
+            <Typography variant="button" numberOfLines={2}>
+              {atm.name}
+            </Typography>
+            <Typography variant="chip" weight="regular" color="muted" isTabular>
+              {t(`atms.state.${atm.state}`)} · {formatDistance(distanceMeters)}
+            </Typography>
+            <EvidenceLine atm={atm} />
+          </View>
+        </Pressable>
+        <IconButton
+          variant="primary"
+          icon={Navigation}
+          label={t("atms.openInMapsApp")}
+          onPress={() => openInMapsApp(atm)}
+        />
+      </View>
+    </ScrollView>
+  );
+}
