@@ -73,7 +73,7 @@ class PasswordResetSerializer(serializers.Serializer[object]):
     email = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
 
 
-class OperatorAccountSerializer(serializers.Serializer[User]):
+class OperatorAccountSerializer(serializers.Serializer[object]):
     id = serializers.UUIDField()
     email = serializers.CharField()
     bank = BankSerializer(source="profile.bank")
