@@ -1,0 +1,5 @@
+import { deviceState } from "./device-state";
+
+export function getLocales() {
+  return [{ languageCode: deviceState.languageCode }];
+}
