@@ -377,7 +377,7 @@ paths:
   /admin/operators:
     get:
       operationId: list_operators
-      description: 'Every operator: active ones first, then by e-mail address.'
+      description: Every operator, deactivated ones included, by e-mail address.
       tags:
       - admin
       security:
