@@ -16,8 +16,8 @@ def block_device(*, report_id: UUID, void_reports: bool) -> DeviceBlock:
     """Block the device that sent `report_id`. A device that is already blocked keeps its block."""
     # The revision lock also keeps a concurrent report from escaping both the block and the void.
     now = increment_list_revision()
-    report = Report.objects.filter(id=report_id, device_user_id__isnull=False).first()
-    if report is None:
+    report = Report.objects.filter(id=report_id).first()
+    if report is None or report.device_user_id is None:
         raise ApiError(
             ErrorCode.NOT_FOUND,
             f"report_id={report_id} does not exist or is detached from its device",

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import UUID
 
 from django.db import models
 from django.db.models import Func, OuterRef, Q, QuerySet, Subquery

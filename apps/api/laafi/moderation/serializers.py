@@ -13,7 +13,7 @@ class QueueQuerySerializer(serializers.Serializer[object]):
     queue = serializers.ChoiceField(choices=Queue.choices)
 
 
-class ReportSummarySerializer(serializers.Serializer[object]):
+class ReportSummarySerializer(serializers.Serializer[Report]):
     id = serializers.UUIDField()
     atm_name = serializers.CharField(source="atm.name")
     kind = serializers.ChoiceField(choices=ReportKind.choices)

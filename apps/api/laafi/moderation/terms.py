@@ -1,0 +1,36 @@
+from django.db import transaction
+from django.utils import timezone
+from rest_framework.exceptions import ValidationError
+
+from laafi.core.text import normalize_words
+from laafi.reports.models import BlockedTerm, CommentVisibility, Report
+from laafi.rules.selectors import get_params
+
+
+@transaction.atomic
+def add_blocked_term(*, term: str) -> BlockedTerm:
+    """Store `term`, and hold the comments on display that contain it."""
+    normalized_term = normalize_words(term)
+    if not normalized_term:
+        raise ValidationError({"term": "This field needs a letter or a digit."}, code="no_words")
+    blocked_term, is_new = BlockedTerm.objects.get_or_create(
+        normalized_term=normalized_term, defaults={"term": term}
+    )
+    if not is_new:
+        raise ValidationError({"term": "This term is already blocked."}, code="unique")
+    _hold_matching_comments(normalized_term)
+    return blocked_term
+
+
+def _hold_matching_comments(normalized_term: str) -> None:
+    displayed = Report.objects.filter(
+        comment__isnull=False,
+        comment_visibility=CommentVisibility.VISIBLE,
+        created_at__gt=timezone.now() - get_params().report_lifetime,
+    )
+    matching_ids = [
+        report_id
+        for report_id, comment in displayed.values_list("id", "comment")
+        if comment and f" {normalized_term} " in f" {normalize_words(comment)} "
+    ]
+    displayed.filter(id__in=matching_ids).update(comment_visibility=CommentVisibility.HELD)
