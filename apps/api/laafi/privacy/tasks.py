@@ -1,0 +1,36 @@
+from datetime import datetime, timedelta
+
+from celery import shared_task
+from django.db import transaction
+from django.utils import timezone
+
+from laafi.accounts.models import Profile, Role
+from laafi.atms.services import increment_list_revision
+from laafi.moderation.models import DeviceBlock, Flag
+from laafi.reports.models import Mute, Report
+from laafi.suggestions.models import Suggestion
+
+DEVICE_ID_RETENTION = timedelta(days=90)
+
+
+@shared_task
+def detach_old_device_ids() -> None:
+    """Remove the device ids older than DEVICE_ID_RETENTION, except the id of a blocked device."""
+    cutoff = timezone.now() - DEVICE_ID_RETENTION
+    for model in (Report, Suggestion):
+        attached = model.objects.filter(created_at__lt=cutoff, device_user_id__isnull=False)
+        attached.update(device_user_id=None, idempotency_key=None)
+    Flag.objects.filter(created_at__lt=cutoff, device_id__isnull=False).update(device_id=None)
+    Mute.objects.filter(created_at__lt=cutoff).delete()
+    DeviceBlock.objects.filter(report__created_at__lt=cutoff).update(report=None)
+    _delete_inactive_profiles(cutoff)
+
+
+@transaction.atomic
+def _delete_inactive_profiles(cutoff: datetime) -> None:
+    # Reports and blocks write a Profile under this lock.
+    increment_list_revision()
+    devices = Profile.objects.filter(role=Role.PUBLIC)
+    # last_report_at equals the created_at of a report, and would link it to the device again.
+    devices.filter(last_report_at__lt=cutoff).update(last_report_at=None)
+    devices.filter(last_report_at=None, blocked_at=None).delete()
