@@ -374,6 +374,463 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: service_unavailable
+  /admin/moderation/blocks:
+    get:
+      operationId: list_blocks
+      description: The blocked devices, most recently blocked first.
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeviceBlock'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+    post:
+      operationId: block_device
+      description: Blocks the device that sent a report, and optionally voids all
+        of its reports.
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceBlockRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceBlock'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/moderation/blocks/{id}:
+    delete:
+      operationId: unblock_device
+      description: Unblocks a device. Its voided reports stay voided.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/moderation/comments/{id}/review:
+    post:
+      operationId: review_comment
+      description: Hides or restores a comment, and closes its flags.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentReviewRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/moderation/reports:
+    get:
+      operationId: list_queue_reports
+      description: The reports of one moderation queue, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: queue
+        schema:
+          enum:
+          - pending
+          - hidden
+          - comments
+          - reports
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQueueReportList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/moderation/terms:
+    get:
+      operationId: list_blocked_terms
+      description: The blocked terms in alphabetical order.
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BlockedTerm'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+    post:
+      operationId: create_blocked_term
+      description: Adds a term. Unexpired and future comments that contain it are
+        held for review.
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockedTermRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedTerm'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/moderation/terms/{id}:
+    delete:
+      operationId: delete_blocked_term
+      description: Removes a term. The comments that it held stay in the queue.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_found
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
   /admin/operators:
     get:
       operationId: list_operators
@@ -2839,6 +3296,28 @@ components:
           maxLength: 5
       required:
       - name
+    BlockedTerm:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        term:
+          type: string
+          maxLength: 60
+      required:
+      - id
+      - term
+    BlockedTermRequest:
+      type: object
+      properties:
+        term:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - term
     CityBounds:
       type: object
       properties:
@@ -2922,6 +3401,19 @@ components:
       - id
       - is_mine
       - kind
+    CommentReviewRequest:
+      type: object
+      properties:
+        is_hidden:
+          type: boolean
+      required:
+      - is_hidden
+    CommentVisibility:
+      enum:
+      - visible
+      - held
+      - hidden
+      type: string
     DayAvailability:
       type: object
       properties:
@@ -2937,6 +3429,40 @@ components:
       required:
       - availability
       - date
+    DeviceBlock:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        blocked_at:
+          type: string
+          format: date-time
+          readOnly: true
+        report:
+          allOf:
+          - $ref: '#/components/schemas/ReportSummary'
+          readOnly: true
+          nullable: true
+      required:
+      - blocked_at
+      - id
+      - report
+    DeviceBlockRequest:
+      type: object
+      properties:
+        report_id:
+          type: string
+          format: uuid
+          writeOnly: true
+          description: A report or comment id.
+        void_reports:
+          type: boolean
+          writeOnly: true
+          default: false
+      required:
+      - report_id
     Error:
       type: object
       properties:
@@ -3351,6 +3877,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OperatorReport'
+    PaginatedQueueReportList:
+      type: object
+      required:
+      - next_cursor
+      - results
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueReport'
     Params:
       type: object
       properties:
@@ -3502,6 +4041,60 @@ components:
           description: Path relative to the API.
       required:
       - photo_url
+    QueueReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        atm_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        comment_visibility:
+          $ref: '#/components/schemas/CommentVisibility'
+        voided_at:
+          type: string
+          format: date-time
+          nullable: true
+        flag_count:
+          type: integer
+          description: Flags since the last review.
+        has_device:
+          type: boolean
+          readOnly: true
+          description: False once the report is detached.
+        device_report_count:
+          type: integer
+          description: Reports from the same device in the last 24 hours.
+        block_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set while the device is blocked.
+      required:
+      - atm_name
+      - block_id
+      - comment
+      - comment_visibility
+      - created_at
+      - device_report_count
+      - fault_reason
+      - flag_count
+      - has_device
+      - id
+      - kind
+      - voided_at
     ReasonTotal:
       type: object
       properties:
@@ -3574,6 +4167,62 @@ components:
       - last_reset_at
       - score
       - state
+    ReportSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        atm_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - atm_name
+      - comment
+      - created_at
+      - fault_reason
+      - id
+      - kind
+    ReportSummaryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        atm_name:
+          type: string
+          minLength: 1
+        kind:
+          $ref: '#/components/schemas/ReportKind'
+        fault_reason:
+          allOf:
+          - $ref: '#/components/schemas/FaultReason'
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+          minLength: 1
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - atm_name
+      - comment
+      - created_at
+      - fault_reason
+      - id
+      - kind
     Role:
       enum:
       - operator
