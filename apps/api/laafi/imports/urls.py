@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from laafi.imports.views import CandidateListView, CandidateReviewView, ImportView
+
+urlpatterns = [
+    path("admin/import", ImportView.as_view()),
+    path("admin/import/candidates", CandidateListView.as_view()),
+    path("admin/import/review", CandidateReviewView.as_view()),
+]
