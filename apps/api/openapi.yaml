@@ -374,6 +374,243 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: service_unavailable
+  /admin/import:
+    post:
+      operationId: import_candidates
+      description: Creates the ATMs and their missing banks, all or nothing. Skips
+        duplicates.
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: Every candidate is a duplicate
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: coordinates_swapped, outside_city, validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/import/candidates:
+    get:
+      operationId: list_import_candidates
+      description: The candidates of the bundled map data. Saves nothing.
+      tags:
+      - admin
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+    post:
+      operationId: parse_import_file
+      description: The candidates of a GeoJSON, CSV or XLSX file (5 MB, 5,000 rows).
+        Saves nothing.
+      tags:
+      - admin
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ambiguous_columns, empty_file, missing_columns, too_many_rows,
+            unreadable_file, validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
+  /admin/import/review:
+    post:
+      operationId: review_import_candidates
+      description: Reviews edited candidates, and answers in the same order. Saves
+        nothing.
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandidateReviewList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: not_authenticated
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: permission_denied
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: unsupported_media_type
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: server_error
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: service_unavailable
   /admin/moderation/blocks:
     get:
       operationId: list_blocks
@@ -3318,6 +3555,72 @@ components:
           maxLength: 60
       required:
       - term
+    CandidateInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        operator:
+          type: string
+          nullable: true
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        bank_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Without it, `operator` names the bank.
+        note:
+          type: string
+          nullable: true
+          maxLength: 200
+      required:
+      - lat
+      - lon
+      - name
+    CandidateReview:
+      type: object
+      properties:
+        review_status:
+          $ref: '#/components/schemas/ReviewStatus'
+        bank_id:
+          type: string
+          format: uuid
+          nullable: true
+        bank_name:
+          type: string
+          nullable: true
+          description: When `bank_id` is null, the confirmation creates this bank.
+        duplicate_of:
+          allOf:
+          - $ref: '#/components/schemas/Duplicate'
+          nullable: true
+        has_swapped_coordinates:
+          type: boolean
+      required:
+      - bank_id
+      - bank_name
+      - duplicate_of
+      - has_swapped_coordinates
+      - review_status
+    CandidateReviewList:
+      type: object
+      properties:
+        reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/CandidateReview'
+      required:
+      - reviews
     CityBounds:
       type: object
       properties:
@@ -3463,6 +3766,19 @@ components:
           default: false
       required:
       - report_id
+    Duplicate:
+      type: object
+      properties:
+        name:
+          type: string
+        origin:
+          $ref: '#/components/schemas/Origin'
+        distance_meters:
+          type: integer
+      required:
+      - distance_meters
+      - name
+      - origin
     Error:
       type: object
       properties:
@@ -3549,6 +3865,97 @@ components:
           type: string
       required:
       - status
+    ImportCandidate:
+      type: object
+      properties:
+        review_status:
+          $ref: '#/components/schemas/ReviewStatus'
+        bank_id:
+          type: string
+          format: uuid
+          nullable: true
+        bank_name:
+          type: string
+          nullable: true
+          description: When `bank_id` is null, the confirmation creates this bank.
+        duplicate_of:
+          allOf:
+          - $ref: '#/components/schemas/Duplicate'
+          nullable: true
+        has_swapped_coordinates:
+          type: boolean
+        name:
+          type: string
+        operator:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        is_branch:
+          type: boolean
+          description: A branch where no ATM is confirmed.
+        row_number:
+          type: integer
+          description: The spreadsheet row or feature number, from 1.
+        position_error:
+          allOf:
+          - $ref: '#/components/schemas/PositionError'
+          nullable: true
+      required:
+      - bank_id
+      - bank_name
+      - duplicate_of
+      - has_swapped_coordinates
+      - is_branch
+      - lat
+      - lon
+      - name
+      - note
+      - operator
+      - position_error
+      - review_status
+      - row_number
+    ImportPreview:
+      type: object
+      properties:
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCandidate'
+        skipped_row_count:
+          type: integer
+          description: Rows that are neither an ATM nor a bank, or that have atm=no.
+      required:
+      - candidates
+      - skipped_row_count
+    ImportRequest:
+      type: object
+      properties:
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/CandidateInputRequest'
+      required:
+      - candidates
+    ImportResult:
+      type: object
+      properties:
+        created_count:
+          type: integer
+        duplicate_count:
+          type: integer
+      required:
+      - created_count
+      - duplicate_count
     Intervention:
       type: object
       properties:
@@ -3830,6 +4237,12 @@ components:
       - fault_reason
       - id
       - kind
+    Origin:
+      enum:
+      - active_atm
+      - retired_atm
+      - candidate
+      type: string
     Overview:
       type: object
       properties:
@@ -4041,6 +4454,16 @@ components:
           description: Path relative to the API.
       required:
       - photo_url
+    PositionError:
+      enum:
+      - missing_position
+      - missing_latitude
+      - missing_longitude
+      - invalid_position
+      - invalid_latitude
+      - invalid_longitude
+      - extra_cells
+      type: string
     QueueReport:
       type: object
       properties:
@@ -4223,6 +4646,14 @@ components:
       - fault_reason
       - id
       - kind
+    ReviewStatus:
+      enum:
+      - ready
+      - bank_required
+      - duplicate
+      - outside_city
+      - invalid
+      type: string
     Role:
       enum:
       - operator
