@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from laafi.atms.models import MAX_ATM_NAME_LENGTH, MAX_NOTE_LENGTH, Atm
+from laafi.atms.models import MAX_ATM_NAME_LENGTH, MAX_NOTE_LENGTH
 from laafi.banks.models import MAX_BANK_NAME_LENGTH, MAX_SHORT_NAME_LENGTH, Bank
 from laafi.banks.serializers import BankSerializer
 from laafi.core.fields import FiniteFloatField, OptionalTextField
@@ -35,7 +35,7 @@ class AtmUpdateSerializer(AtmInputSerializer):
     active = serializers.BooleanField()
 
 
-class AdminAtmSerializer(serializers.Serializer[Atm]):
+class AdminAtmSerializer(serializers.Serializer[object]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     bank_id = serializers.UUIDField()

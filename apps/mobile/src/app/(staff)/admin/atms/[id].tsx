@@ -1,0 +1,1 @@
+export { EditAtmScreen as default } from "@/features/admin/screens/edit-atm-screen";

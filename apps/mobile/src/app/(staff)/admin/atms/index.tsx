@@ -1,0 +1,1 @@
+export { AtmListScreen as default } from "@/features/admin/screens/atm-list-screen";

@@ -1,0 +1,1 @@
+export { NewAtmScreen as default } from "@/features/admin/screens/new-atm-screen";

@@ -1,0 +1,1 @@
+export { ParamsScreen as default } from "@/features/admin/screens/params-screen";

@@ -1,0 +1,1 @@
+export { AcceptSuggestionScreen as default } from "@/features/admin/screens/accept-suggestion-screen";
