@@ -36,9 +36,11 @@ export const registryHandlers: Handlers = {
   "POST /admin/atms": (store, request) => {
     authenticateAdmin(store, request);
     checkInsideCity(store, request.body);
-    const atm = store.addAtm(request.body);
+    const id = request.headers["idempotency-key"]?.toString() ?? crypto.randomUUID();
+    const replayedAtm = store.atms.find((atm) => atm.id === id);
+    const atm = Object.assign(replayedAtm ?? store.addAtm({ id }), request.body);
     store.emitEvent("atms:changed");
-    return { status: 201, body: serializeAdminAtm(atm) };
+    return { status: replayedAtm ? 200 : 201, body: serializeAdminAtm(atm) };
   },
 
   "PATCH /admin/atms/{id}": (store, request) => {
