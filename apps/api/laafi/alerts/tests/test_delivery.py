@@ -1,0 +1,76 @@
+import socket
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from aiosmtpd.controller import Controller
+from django.db import connection
+
+from laafi.accounts.tests.factories import OperatorFactory
+from laafi.alerts.tasks import send_outage_alerts
+from laafi.alerts.tests.outages import start_outage
+
+REFUSED_ADDRESS = "refused@example.org"
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.recipients = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if REFUSED_ADDRESS in envelope.rcpt_tos:
+            return "550 Mailbox unavailable"
+        self.recipients += envelope.rcpt_tos
+        return "250 OK"
+
+
+@pytest.fixture
+def start_smtp_server(settings, request):
+    """Point Django at a closed port. The result opens it and returns the list of recipients."""
+    with socket.create_server(("127.0.0.1", 0)) as probe:
+        settings.EMAIL_HOST, settings.EMAIL_PORT = probe.getsockname()
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+
+    def start():
+        controller = Controller(RecordingHandler(), settings.EMAIL_HOST, settings.EMAIL_PORT)
+        controller.start()
+        request.addfinalizer(controller.stop)
+        return controller.handler.recipients
+
+    return start
+
+
+def test_alert_is_sent_once_after_the_smtp_server_recovers(atm, operator, start_smtp_server):
+    start_outage(atm)
+    send_outage_alerts()
+    recipients = start_smtp_server()
+
+    send_outage_alerts()
+    send_outage_alerts()
+
+    assert recipients == [operator.email]
+
+
+def test_refused_recipient_does_not_block_or_repeat_the_others(atm, start_smtp_server):
+    OperatorFactory(bank=atm.bank, email=REFUSED_ADDRESS)
+    colleague = OperatorFactory(bank=atm.bank)
+    start_outage(atm)
+    recipients = start_smtp_server()
+
+    send_outage_alerts()
+    send_outage_alerts()
+
+    assert recipients == [colleague.email]
+
+
+def test_concurrent_workers_send_one_mail(transactional_db, atm, operator, start_smtp_server):
+    def run_task(_):
+        send_outage_alerts()
+        connection.close()
+
+    start_outage(atm)
+    recipients = start_smtp_server()
+
+    with ThreadPoolExecutor(4) as executor:
+        list(executor.map(run_task, range(4)))
+
+    assert recipients == [operator.email]
