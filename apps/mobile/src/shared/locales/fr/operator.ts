@@ -1,1 +1,32 @@
-export const operator = {};
+export const operator = {
+  title: "Console opérateur",
+  wholeCity: "Toute la ville",
+  selectBank: "Une banque",
+  tabs: {
+    atms: "Distributeurs",
+    reports: "Signalements",
+    interventions: "Réparations",
+  },
+  search: "Nom ou repère",
+  noMatch: "Aucun GAB ne correspond à votre recherche.",
+  stateSince: "{{state}} depuis {{duration}}",
+  faultCount_one: "{{count}} signalement",
+  faultCount_other: "{{count}} signalements",
+  reportedAt: "Signalé {{time}}",
+  servicedAt: "Réparé {{time}}",
+  noReports: "Les signalements du public apparaîtront ici.",
+  noInterventions: "Aucune réparation enregistrée pour ce GAB.",
+  atmTitle: "Suivi du GAB",
+  atmUnavailable: "Ce GAB n’existe pas ou appartient à une autre banque.",
+  openConsole: "Ouvrir la console",
+  servicing: {
+    action: "Marquer réparé",
+    actionFor: "Marquer réparé : {{name}}",
+    title: "Ce GAB est réparé ?",
+    message:
+      "Il repasse « En service » pour tout le monde. Les signalements déjà reçus restent dans l’historique, mais ne comptent plus.",
+    confirm: "Confirmer la réparation",
+    done: "« {{name}} » est en service.",
+    doneWithNewFault: "Réparation enregistrée, mais « {{name}} » a été signalé de nouveau depuis.",
+  },
+};

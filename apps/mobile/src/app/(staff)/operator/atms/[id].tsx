@@ -1,0 +1,1 @@
+export { OperatorAtmScreen as default } from "@/features/operator/screens/operator-atm-screen";

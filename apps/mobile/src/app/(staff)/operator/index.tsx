@@ -1,0 +1,1 @@
+export { OperatorConsoleScreen as default } from "@/features/operator/screens/operator-console-screen";

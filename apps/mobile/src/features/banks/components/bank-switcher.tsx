@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Chip } from "@/shared/components/ui/chip";
+
+import { BankPickerSheet } from "./bank-picker-sheet";
+import { useCanSelectBank, useSelectedBankId } from "../lib/use-selected-bank-id";
+
+/** Lets an admin switch the screen between the whole city and one bank. */
+export function BankSwitcher({ bankName }: { bankName: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const canSelectBank = useCanSelectBank();
+  const bankId = useSelectedBankId();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (!canSelectBank) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Chip
+        role="radio"
+        label={t("operator.wholeCity")}
+        isSelected={bankId === undefined}
+        onPress={() => router.setParams({ bankId: undefined })}
+      />
+      <Chip
+        role="button"
+        label={bankName ?? t("operator.selectBank")}
+        trailingIcon={ChevronDown}
+        isSelected={bankId !== undefined}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <BankPickerSheet
+          selectedId={bankId}
+          onSelect={(bank) => router.setParams({ bankId: bank.id })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
