@@ -9,7 +9,7 @@ import { MAJOR_LABELS, MINOR_LABELS } from "./city-labels";
 import { getScale, toPoint } from "./projection";
 import { StreetPattern } from "./street-pattern";
 
-const MINOR_LABEL_MIN_ZOOM = 13.5;
+const MINOR_LABEL_MIN_ZOOM = 13.2;
 const OUTSKIRTS = { angle: 8, outline: "M-2000-3000H3200V4000H-2000Z" };
 
 export const CityDrawing = memo(function CityDrawing({ zoom }: { zoom: number }) {

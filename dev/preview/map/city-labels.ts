@@ -1,17 +1,17 @@
-// Positions from GeoNames (CC BY 4.0) and © OpenStreetMap contributors (ODbL).
+// Approximate positions, after GeoNames (CC BY 4.0) and © OpenStreetMap contributors (ODbL).
 
 type Label = [name: string, lat: number, lon: number];
 
 /** Far enough apart to be read with the whole city in view. */
 export const MAJOR_LABELS: Label[] = [
   ["Cissin", 12.3247, -1.5349],
-  ["Dassasgo", 12.3872, -1.469],
-  ["Gounghin", 12.353, -1.5434],
-  ["Kossodo", 12.415, -1.4719],
+  ["Dassasgo", 12.3825, -1.472],
+  ["Gounghin", 12.3465, -1.5414],
+  ["Kossodo", 12.4215, -1.4719],
   ["Nonsin", 12.3739, -1.5656],
   ["Ouaga 2000", 12.3154, -1.5089],
-  ["Pissy", 12.3382, -1.565],
-  ["Sanyiri", 12.3463, -1.4801],
+  ["Pissy", 12.3322, -1.565],
+  ["Sanyiri", 12.3443, -1.4771],
   ["Somgandé", 12.4093, -1.5027],
   ["Tampouy", 12.4, -1.5709],
   ["Tanghin", 12.399, -1.5329],
@@ -26,11 +26,11 @@ export const MINOR_LABELS: Label[] = [
   ["Cité An II", 12.3449, -1.5242],
   ["Cité An III", 12.3757, -1.5329],
   ["Dapoya", 12.3814, -1.5239],
-  ["Grand Marché", 12.3683, -1.5235],
+  ["Grand Marché", 12.3702, -1.5218],
   ["Hamdalaye", 12.3767, -1.5503],
   ["Kamsonghin", 12.3542, -1.5218],
   ["Kilwin", 12.3955, -1.5882],
-  ["Koulouba", 12.367, -1.5111],
+  ["Koulouba", 12.3717, -1.5131],
   ["Larlé", 12.3742, -1.5419],
   ["Ouidi", 12.3793, -1.5403],
   ["Paspanga", 12.3799, -1.5173],

@@ -3,46 +3,61 @@ import type { ReactNode } from "react";
 import type { MapColors } from "@/features/map/lib/map-colors";
 
 const TILE_SIZE = 96;
-const COLUMN_SPANS = [
-  [0, 22],
-  [22, 50],
-  [50, 70],
-  [70, 96],
-] as const;
-const ROW_SPANS = [
-  [0, 26],
-  [26, 46],
-  [46, 74],
-  [74, 96],
-] as const;
 
-function divideSpan(start: number, end: number, partCount: number): number[] {
-  return Array.from(
-    { length: partCount - 1 },
-    (_, index) => start + ((index + 1) * (end - start)) / partCount,
-  );
+type Rectangle = { x: number; y: number; width: number; height: number };
+
+/** A repeatable number from 0 to 1, so that every screenshot shows the same streets. */
+function getNoise(x: number, y: number): number {
+  return Math.abs(Math.sin(x * 12.9 + y * 78.2 + 1) * 437.5) % 1;
 }
 
-/** Each cell between avenues is cut into blocks, whose proportions vary from cell to cell. */
-const CELLS = COLUMN_SPANS.flatMap(([left, right], columnIndex) =>
-  ROW_SPANS.map(([top, bottom], rowIndex) => {
-    const columnCount = 2 + ((columnIndex * 2 + rowIndex * rowIndex + rowIndex * columnIndex) % 3);
-    return {
-      avenues: `M${left} ${top}H${right}V${bottom}H${left}Z`,
-      streets: [
-        ...divideSpan(left, right, columnCount).map((x) => `M${x} ${top}V${bottom}`),
-        ...divideSpan(top, bottom, 6 - columnCount).map((y) => `M${left} ${y}H${right}`),
-      ],
-    };
-  }),
-);
-const AVENUES = CELLS.map((cell) => cell.avenues).join("");
-const STREETS = CELLS.flatMap((cell) => cell.streets).join("");
+function splitRectangle(area: Rectangle, columnCount: number, rowCount: number): Rectangle[] {
+  const width = area.width / columnCount;
+  const height = area.height / rowCount;
+  return Array.from({ length: columnCount * rowCount }, (_, index) => ({
+    x: area.x + (index % columnCount) * width,
+    y: area.y + Math.floor(index / columnCount) * height,
+    width,
+    height,
+  }));
+}
+
+function insetRectangle(
+  { x, y, width, height }: Rectangle,
+  insetX: number,
+  insetY: number,
+): Rectangle {
+  return { x: x + insetX, y: y + insetY, width: width - 2 * insetX, height: height - 2 * insetY };
+}
+
+function toPath(rectangles: Rectangle[]): string {
+  return rectangles
+    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}H${x}Z`)
+    .join("");
+}
+
+const sectors = splitRectangle({ x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE }, 4, 4);
+const blocks = sectors.flatMap((sector) => {
+  const columnCount = 2 + Math.floor(getNoise(sector.x, sector.y) * 3);
+  return splitRectangle(sector, columnCount, 6 - columnCount);
+});
+const buildings = blocks
+  .map((block) => insetRectangle(block, 0.55, 0.55))
+  .flatMap((block) =>
+    splitRectangle(block, Math.round(block.width / 2.3), Math.round(block.height / 2.3)),
+  )
+  .filter(({ x, y }) => getNoise(x, -y) > 0.25)
+  .map((lot) =>
+    insetRectangle(lot, 0.15 + getNoise(lot.x, lot.y) / 2.5, 0.15 + getNoise(lot.y, lot.x) / 2.5),
+  );
+
+const PATHS = { avenues: toPath(sectors), streets: toPath(blocks), buildings: toPath(buildings) };
 
 type StreetPatternProps = { id: string; angle: number; scale: number; colors: MapColors };
 
-/** A tile of street blocks. The small streets fade out as the map zooms out. */
+/** A tile of street blocks. Buildings, then small streets, fade out as the map zooms out. */
 export function StreetPattern({ id, angle, scale, colors }: StreetPatternProps): ReactNode {
+  const buildingOpacity = (scale - 5) / 3;
   return (
     <pattern
       id={id}
@@ -52,13 +67,16 @@ export function StreetPattern({ id, angle, scale, colors }: StreetPatternProps):
       patternTransform={`rotate(${angle})`}
     >
       <rect x={-1} y={-1} width={TILE_SIZE + 2} height={TILE_SIZE + 2} fill={colors.land} />
+      {buildingOpacity > 0 && (
+        <path d={PATHS.buildings} fill={colors.building} fillOpacity={buildingOpacity} />
+      )}
       <g fill="none" stroke={colors.street}>
         <path
-          d={STREETS}
+          d={PATHS.streets}
           strokeWidth={0.25 + 0.4 / scale}
-          opacity={Math.min(0.8, (scale - 0.6) / 1.5)}
+          strokeOpacity={Math.min(0.8, (scale - 0.6) / 1.5)}
         />
-        <path d={AVENUES} strokeWidth={0.55 + 0.55 / scale} opacity={Math.min(1, scale * 1.3)} />
+        <path d={PATHS.avenues} strokeWidth={0.55 + 0.55 / scale} strokeOpacity={scale * 1.3} />
       </g>
     </pattern>
   );

@@ -4,7 +4,7 @@ import type { Camera, MapViewProps } from "@/shared/lib/adapters/map";
 
 import { getScale, toPoint, toPosition, type Point } from "./projection";
 
-const MIN_ZOOM = 11;
+const MIN_ZOOM = 11.5;
 const MAX_ZOOM = 17.5;
 const MOVE_DURATION_MS = 450;
 

@@ -5,8 +5,8 @@ import type { Camera, LatLng, MapMarkerProps, MapViewProps, Region } from "react
 /** Called with the centre of each camera move that the app requests, on either platform. */
 export const onCameraMove = jest.fn<void, [LatLng]>();
 
-/** Called with a marker's label each time it renders. */
-export const onMarkerRender = jest.fn<void, [string | undefined]>();
+/** Called with a marker's props each time it renders. */
+export const onMarkerRender = jest.fn<void, [MapMarkerProps]>();
 
 export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<object> }) {
   useImperativeHandle(ref, () => ({
@@ -18,7 +18,22 @@ export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<obj
   return <View testID={props.liteMode ? "static-map" : "map"} {...props} />;
 }
 
-export function Marker(props: Omit<MapMarkerProps, "onPress"> & { onPress: () => void }) {
-  onMarkerRender(props.accessibilityLabel);
-  return <Pressable role="button" aria-label={props.accessibilityLabel} onPress={props.onPress} />;
+/** As on a phone, a screen reader finds a marker through its title or its children. */
+export function Marker({
+  ref,
+  ...props
+}: MapMarkerProps & { ref: Ref<object>; onPress: () => void }) {
+  useImperativeHandle(ref, () => ({ hideCallout: () => undefined }));
+  onMarkerRender(props);
+  const { title, onPress, children } = props;
+  return (
+    <Pressable
+      accessible={Boolean(title)}
+      role="button"
+      aria-label={title}
+      onPress={() => onPress()}
+    >
+      {children}
+    </Pressable>
+  );
 }

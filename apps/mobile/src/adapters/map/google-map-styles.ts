@@ -16,7 +16,7 @@ function createStyle(colors: MapColors): MapStyleElement[] {
     createColorRule("all", "geometry", colors.land),
     createColorRule("all", "labels.text.fill", colors.label),
     createColorRule("all", "labels.text.stroke", colors.land),
-    createColorRule("landscape.man_made", "geometry.stroke", colors.roadOutline),
+    createColorRule("landscape.man_made", "geometry.stroke", colors.building),
     createColorRule("poi.park", "geometry", colors.park),
     createColorRule("transit.station.airport", "geometry", colors.airport),
     createColorRule("water", "geometry", colors.water),

@@ -1,7 +1,7 @@
-import { memo } from "react";
+import { memo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, Platform } from "react-native";
-import { Marker } from "react-native-maps";
+import { Marker, type MapMarker } from "react-native-maps";
 
 import { PIN_DIMENSIONS } from "@/features/map/lib/pin-svg";
 import { getPinLabel } from "@/features/map/lib/pins";
@@ -23,43 +23,49 @@ const PIN_IMAGES = {
 
 type PinMarkerProps = { pin: MapPin; size: PinSize; onPress?: (pinId: string) => void };
 
-export const PinMarker = memo(function PinMarker({ pin, size, onPress }: PinMarkerProps) {
+/** Has no child view, which would be rasterised for each marker and would keep a stale colour. */
+function GoogleMarker({ pin, size, onPress }: PinMarkerProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height, anchorY } = PIN_DIMENSIONS[size];
-  const image = PIN_IMAGES[pin.state][size];
-  const label = getPinLabel(pin, t);
-  const pressPin = (): void => onPress?.(pin.id);
-
-  if (Platform.OS === "android") {
-    // A child view would be rasterised for each marker, and would keep a stale colour.
-    return (
-      <Marker
-        coordinate={toLatLng(pin)}
-        anchor={{ x: 0.5, y: anchorY / height }}
-        image={image}
-        tracksViewChanges={false}
-        accessibilityLabel={label}
-        onPress={pressPin}
-      />
-    );
-  }
-  // Apple Maps ignores `anchor`, and does not load `image` on React Native 0.86.
+  const markerRef = useRef<MapMarker>(null);
+  const { height, anchorY } = PIN_DIMENSIONS[size];
   return (
     <Marker
+      ref={markerRef}
+      coordinate={toLatLng(pin)}
+      anchor={{ x: 0.5, y: anchorY / height }}
+      image={PIN_IMAGES[pin.state][size]}
+      tracksViewChanges={false}
+      // accessibilityLabel does not reach the native marker. A title does, but opens a callout.
+      title={getPinLabel(pin, t)}
+      onPress={() => {
+        markerRef.current?.hideCallout();
+        onPress?.(pin.id);
+      }}
+    />
+  );
+}
+
+/** Apple Maps ignores `anchor`, and does not load `image` on React Native 0.86. */
+function AppleMarker({ pin, size, onPress }: PinMarkerProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, height, anchorY } = PIN_DIMENSIONS[size];
+  return (
+    <Marker
+      // The native view grows with its child but does not shrink, so each size is another marker.
+      key={size}
       coordinate={toLatLng(pin)}
       centerOffset={{ x: 0, y: height / 2 - anchorY }}
-      onPress={pressPin}
-      // The native view grows with its child but never shrinks, so each size is another marker.
-      key={size}
+      onPress={() => onPress?.(pin.id)}
     >
       <Image
         accessible
         role="button"
-        aria-label={label}
-        onAccessibilityTap={pressPin}
-        source={image}
+        aria-label={getPinLabel(pin, t)}
+        source={PIN_IMAGES[pin.state][size]}
         style={{ width, height }}
       />
     </Marker>
   );
-});
+}
+
+export const PinMarker = memo(Platform.OS === "android" ? GoogleMarker : AppleMarker);

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { useParams } from "@/features/atms/lib/use-atm-data";
 import { InlineError } from "@/shared/components/ui/inline-error";
@@ -9,6 +9,7 @@ import { isInsideBounds } from "@/shared/lib/geo";
 
 import { PositionThumbnail } from "./position-thumbnail";
 import {
+  COORDINATE_KEYBOARD_TYPE,
   parsePosition,
   splitCoordinatePair,
   toPositionText,
@@ -16,9 +17,6 @@ import {
 } from "../lib/position-text";
 
 const AXES = ["lat", "lon"] as const;
-
-// iOS's numeric pads have no minus. Android's "numeric" is signed, and React Native filters no key.
-const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 type PositionFieldProps = {
   value: PositionText;
@@ -60,7 +58,7 @@ export function PositionField({ value, onChange, error }: PositionFieldProps): R
               onChangeText={(text) => changeAxis(axis, text)}
               onBlur={() => splitTypedPair(axis)}
               isInvalid={Boolean(error)}
-              keyboardType={KEYBOARD_TYPE}
+              keyboardType={COORDINATE_KEYBOARD_TYPE}
               autoCorrect={false}
             />
           </View>

@@ -24,12 +24,14 @@ import { hasErrorCode } from "@/shared/lib/api/api-error";
 import { getErrorMessage } from "@/shared/lib/api/error-message";
 import { formatDistance } from "@/shared/lib/format";
 import { CITY_CENTER, getDistanceMeters, type Position } from "@/shared/lib/geo";
-import { requestLocationAccess, useLocation } from "@/shared/lib/location";
+import { useLocation } from "@/shared/lib/location";
 import { FLOATING_SHADOW } from "@/shared/lib/theme/tokens";
 
 import { CardNotice } from "./card-notice";
 import { CardSkeleton } from "./card-skeleton";
 import { RecommendedAtm } from "./recommended-atm";
+
+type RecommendationCardProps = { onLocate: () => unknown };
 
 function ErrorNotice({ error }: { error: Error }): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +59,7 @@ function NoMatchNotice(): ReactNode {
   );
 }
 
-function LocationNotice(): ReactNode {
+function LocationNotice({ onLocate }: RecommendationCardProps): ReactNode {
   const { t } = useTranslation();
   const access = useLocation((location) => location.access);
   if (!access || access === "granted") return <CardSkeleton title={t("map.card.locating")} />;
@@ -66,7 +68,7 @@ function LocationNotice(): ReactNode {
       icon={LocateFixed}
       tone="primary"
       message={t(`map.location.${access}.message`)}
-      action={{ label: t(`map.location.${access}.action`), onPress: requestLocationAccess }}
+      action={{ label: t(`map.location.${access}.action`), onPress: onLocate }}
     />
   );
 }
@@ -94,7 +96,7 @@ function RecommendationResult(props: { position: Position; isFiltered: boolean }
   );
 }
 
-function CardContent(): ReactNode {
+function CardContent({ onLocate }: RecommendationCardProps): ReactNode {
   const { t } = useTranslation();
   const list = useAtmList();
   const params = useParams();
@@ -111,15 +113,15 @@ function CardContent(): ReactNode {
     return <CardNotice icon={MapPinPlus} message={t("atms.empty")} action={action} />;
   }
   if (matchCount === 0) return <NoMatchNotice />;
-  if (!position) return <LocationNotice />;
+  if (!position) return <LocationNotice onLocate={onLocate} />;
   return <RecommendationResult position={position} isFiltered={matchCount < atmCount} />;
 }
 
 /** The floating card: the ATM to go to, or the reason why there is none. */
-export function RecommendationCard(): ReactNode {
+export function RecommendationCard(props: RecommendationCardProps): ReactNode {
   return (
     <Card className="shrink" style={FLOATING_SHADOW}>
-      <CardContent />
+      <CardContent {...props} />
     </Card>
   );
 }

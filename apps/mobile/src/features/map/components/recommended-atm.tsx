@@ -13,6 +13,7 @@ import { IconButton } from "@/shared/components/ui/icon-button";
 import { Typography } from "@/shared/components/ui/typography";
 import { formatCalendarTime, formatDistance } from "@/shared/lib/format";
 import { useServerNow } from "@/shared/lib/server-clock";
+import { joinDetails } from "@/shared/lib/text";
 
 export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
               {atm.name}
             </Typography>
             <Typography variant="chip" weight="regular" color="muted" isTabular>
-              {t(`atms.state.${atm.state}`)} · {formatDistance(distanceMeters)}
+              {joinDetails([t(`atms.state.${atm.state}`), formatDistance(distanceMeters)])}
             </Typography>
             <EvidenceLine atm={atm} />
           </View>

@@ -2,6 +2,7 @@
 export const MAP_COLORS = {
   light: {
     land: "#ebedf3",
+    building: "#e1e4ed",
     airport: "#e2e2f0",
     park: "#d6ebdb",
     water: "#c6ddf6",
@@ -12,6 +13,7 @@ export const MAP_COLORS = {
   },
   dark: {
     land: "#0e1626",
+    building: "#131c2e",
     airport: "#151c33",
     park: "#10281f",
     water: "#0f2a4a",

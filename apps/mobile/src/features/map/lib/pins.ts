@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { MapPin, PinSize } from "@/shared/lib/adapters/map";
 
-import { getPixelsPerDegree } from "./camera";
+import { getDistanceDegrees, getPixelsPerDegree } from "./camera";
 
 const FULL_SIZE_MIN_ZOOM = 13.5;
 
@@ -26,7 +26,5 @@ export function findOverlappingPinIds(
   const pressedPin = pins.find(({ id }) => id === pinId);
   if (!pressedPin) return [];
   const maxDegrees = OVERLAP_DISTANCES[getPinSize(zoom)] / getPixelsPerDegree(zoom);
-  return pins
-    .filter(({ lat, lon }) => Math.hypot(lat - pressedPin.lat, lon - pressedPin.lon) < maxDegrees)
-    .map(({ id }) => id);
+  return pins.filter((pin) => getDistanceDegrees(pin, pressedPin) < maxDegrees).map(({ id }) => id);
 }

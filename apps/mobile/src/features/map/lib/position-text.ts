@@ -1,8 +1,14 @@
+import { Platform } from "react-native";
+
 import { formatNumber } from "@/shared/lib/format";
 import type { Position } from "@/shared/lib/geo";
 
 /** The contents of the latitude and longitude inputs. */
 export type PositionText = { lat: string; lon: string };
+
+// iOS's numeric pads have no minus. Android's "numeric" is signed, and React Native filters no key.
+export const COORDINATE_KEYBOARD_TYPE =
+  Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** Six decimals are about 10 cm. */
 const DECIMAL_COUNT = 6;

@@ -1,9 +1,11 @@
 import { useState } from "react";
 
+import { useAtmList } from "@/features/atms/lib/use-atm-data";
+import { useFilteredAtms } from "@/features/atms/lib/use-filters";
 import type { Camera } from "@/shared/lib/adapters/map";
 import { requestLocationAccess, useLocation } from "@/shared/lib/location";
 
-import { CITY_CAMERA, NEIGHBORHOOD_ZOOM } from "./camera";
+import { CITY_CAMERA, createUserCamera } from "./camera";
 import { useCityPosition } from "./use-city-position";
 
 type MapCamera = {
@@ -16,12 +18,14 @@ type MapCamera = {
 /** Opens on the city, then moves once to a user inside it, unless that was cancelled first. */
 export function useMapCamera(): MapCamera {
   const userPosition = useCityPosition();
+  const atms = useFilteredAtms();
+  const isListPending = useAtmList().isPending;
   const [camera, setCamera] = useState(CITY_CAMERA);
   const [isCenteringPending, setIsCenteringPending] = useState(true);
 
-  if (isCenteringPending && userPosition) {
+  if (isCenteringPending && userPosition && !isListPending) {
     setIsCenteringPending(false);
-    setCamera({ center: userPosition, zoom: NEIGHBORHOOD_ZOOM });
+    setCamera(createUserCamera(userPosition, atms));
   }
 
   return {

@@ -58,7 +58,7 @@ export function MapScreen(): ReactNode {
           className="mx-4 shrink"
           onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         >
-          <RecommendationCard />
+          <RecommendationCard onLocate={centerOnUser} />
         </View>
       </View>
     </View>
