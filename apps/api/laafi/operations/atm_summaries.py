@@ -1,7 +1,7 @@
 """Adds to each ATM's status what an operator needs to prioritise repairs."""
 
 from collections import Counter, defaultdict
-from dataclasses import asdict
+from dataclasses import fields
 from datetime import datetime
 from uuid import UUID
 
@@ -21,7 +21,8 @@ def summarize_atms(*, atms: QuerySet[Atm], now: datetime) -> list[dict[str, obje
     fault_reasons = _get_main_fault_reasons(atms, now)
     return [
         {
-            **asdict(status),
+            # asdict() deep-copies each value, which dominates the time of a long list.
+            **{field.name: getattr(status, field.name) for field in fields(status)},
             # Decay and expiry are recorded up to a minute late; until then, the state is new.
             "state_since": state_starts.get((status.id, status.state), now),
             "main_fault_reason": fault_reasons.get(status.id),

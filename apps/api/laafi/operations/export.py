@@ -4,6 +4,7 @@ import csv
 import io
 import re
 from datetime import datetime
+from functools import cache
 
 from django.db.models import QuerySet
 
@@ -34,14 +35,15 @@ def render_reports_csv(*, atms: QuerySet[Atm], created_since: datetime, language
             "created_at", "atm__name", "atm__note", "kind", "fault_reason", "visible_comment"
         )
     )
+    escape_atm_text = cache(_escape_formulas)
     output = io.TextIOWrapper(io.BytesIO(), encoding="utf-8-sig", newline="")
     writer = csv.writer(output, delimiter=";", quoting=csv.QUOTE_ALL)
     writer.writerow(HEADERS[language])
     writer.writerows(
         (
             f"{created_at:%Y-%m-%d %H:%M:%S}",
-            _escape_formulas(atm_name),
-            _escape_formulas(note),
+            escape_atm_text(atm_name),
+            escape_atm_text(note),
             KIND_LABELS[language][kind],
             FAULT_REASON_LABELS[language][fault_reason] if fault_reason else "",
             _escape_formulas(comment),

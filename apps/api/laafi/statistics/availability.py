@@ -1,27 +1,26 @@
 """Accumulates ATM-time per calendar day."""
 
-from collections import defaultdict
-from datetime import date, datetime, timedelta
+from collections.abc import Iterable
+from datetime import timedelta
 
-from laafi.operations.periods import truncate_to_day
-
-ONE_DAY = timedelta(days=1)
+from laafi.statistics.outages import Interval
 
 
-class DailyDurations(defaultdict[date, timedelta]):
-    def __init__(self) -> None:
-        super().__init__(timedelta)
+class DailyDurations:
+    def __init__(self, day_count: int) -> None:
+        self.by_day = [timedelta()] * day_count
 
-    def add_interval(self, start: datetime, end: datetime) -> None:
-        while start < end:
-            segment_end = min(end, truncate_to_day(start) + ONE_DAY)
-            self[start.date()] += segment_end - start
-            start = segment_end
+    def add_intervals(self, intervals: Iterable[Interval]) -> None:
+        for start, end in intervals:
+            while start < end:
+                segment_end = min(end, timedelta(days=start.days + 1))
+                self.by_day[start.days] += segment_end - start
+                start = segment_end
 
     @property
     def total(self) -> timedelta:
-        return sum(self.values(), timedelta())
+        return sum(self.by_day, timedelta())
 
 
-def compute_availability(*, outage_time: timedelta, observed_time: timedelta) -> float | None:
+def compute_availability(outage_time: timedelta, observed_time: timedelta) -> float | None:
     return 1 - outage_time / observed_time if observed_time else None

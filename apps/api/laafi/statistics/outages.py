@@ -2,60 +2,55 @@
 
 from collections.abc import Iterator
 from datetime import datetime, timedelta
+from itertools import zip_longest
 from typing import NamedTuple
-from uuid import UUID
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Window
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value, Window
 from django.db.models.functions import Coalesce, Lag
 
 from laafi.atms.models import Atm
 from laafi.operations.history import EPOCH, list_interventions, list_newest_transitions
-from laafi.reports.models import StatusTransition
 from laafi.rules.choices import AtmState
 
+ATMS_PER_FETCH = 250
 
-class Outage(NamedTuple):
-    """An uninterrupted interval in ERROR."""
-
-    atm_id: UUID
-    start: datetime
-    end: datetime
+# Offsets from the start of the period. Django decodes them several times faster than timestamps.
+Interval = tuple[timedelta, timedelta]
 
 
-def iterate_outages(*, atms: QuerySet[Atm], start: datetime, end: datetime) -> Iterator[Outage]:
-    """Yield the outages that overlap the interval from `start` to `end`, clipped to it."""
+class AtmOutages(NamedTuple):
+    atm: Atm
+    # The uninterrupted intervals in ERROR.
+    outages: list[Interval]
+
+
+def iterate_outages(*, atms: QuerySet[Atm], start: datetime, end: datetime) -> Iterator[AtmOutages]:
+    """Yield each of `atms` with its outages, clipped to the interval from `start` to `end`."""
     state_at_start = list_newest_transitions("id").filter(started_at__lte=start).values("state")[:1]
-    atms_in_error = atms.alias(state=Subquery(state_at_start)).filter(state=AtmState.ERROR)
-    open_starts = dict.fromkeys(atms_in_error.values_list("id", flat=True), start)
+    rows = (
+        atms.select_related("bank")
+        .alias(initial_state=Coalesce(Subquery(state_at_start), Value(AtmState.OK)))
+        .annotate(starts_in_error=Q(initial_state=AtmState.ERROR))
+        .annotate(boundaries=_select_boundaries(start, end))
+    )
+    for atm in rows.iterator(ATMS_PER_FETCH):
+        boundaries = [timedelta(), *atm.boundaries] if atm.starts_in_error else atm.boundaries
+        outages = zip_longest(boundaries[::2], boundaries[1::2], fillvalue=end - start)
+        yield AtmOutages(atm, list(outages))
 
-    for atm_id, is_error, started_at in _iterate_boundaries(atms, start, end):
-        if is_error:
-            open_starts.setdefault(atm_id, started_at)
-        elif atm_id in open_starts:
-            yield Outage(atm_id, open_starts.pop(atm_id), started_at)
-    for atm_id, open_start in open_starts.items():
-        yield Outage(atm_id, open_start, end)
 
-
-def _iterate_boundaries(
-    atms: QuerySet[Atm], start: datetime, end: datetime
-) -> Iterator[tuple[UUID, bool, datetime]]:
-    """Yield each ATM's first transition, then those that enter or leave ERROR, oldest first."""
-    is_error = Q(state=AtmState.ERROR)
-    return (
-        StatusTransition.objects.filter(atm__in=atms, started_at__gt=start, started_at__lte=end)
-        .annotate(is_error=is_error)
-        .alias(
-            was_error=Window(
-                Lag("is_error", default=~is_error),
-                partition_by="atm",
-                order_by=["started_at", "id"],
-            )
-        )
+def _select_boundaries(start: datetime, end: datetime) -> ArraySubquery:
+    """Select the offsets at which the outer ATM alternately entered and left ERROR."""
+    was_error = Lag("is_error", default=OuterRef("starts_in_error"))
+    return ArraySubquery(
+        list_newest_transitions("id")
+        .filter(started_at__gt=start, started_at__lte=end)
+        .alias(is_error=Q(state=AtmState.ERROR))
+        .alias(was_error=Window(was_error, order_by=["started_at", "id"]))
         .exclude(was_error=F("is_error"))
-        .order_by("atm", "started_at", "id")
-        .values_list("atm", "is_error", "started_at")
-        .iterator()
+        .order_by("started_at")
+        .values(offset=F("started_at") - start)
     )
 
 

@@ -1,5 +1,4 @@
-from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from statistics import median
 from typing import NamedTuple
 from uuid import UUID
@@ -10,19 +9,18 @@ from laafi.atms.models import Atm
 from laafi.operations.history import list_reports
 from laafi.operations.periods import compute_period_start
 from laafi.rules.choices import ReportKind
-from laafi.statistics.availability import ONE_DAY, DailyDurations, compute_availability
-from laafi.statistics.outages import iterate_outages, list_servicing_delays
+from laafi.statistics.availability import DailyDurations, compute_availability
+from laafi.statistics.outages import Interval, iterate_outages, list_servicing_delays
 
 WORST_ATM_COUNT = 5
 
 
-@dataclass
-class AtmOutageTotal:
+class AtmOutageTotal(NamedTuple):
     id: UUID
     name: str
     bank_name: str
-    outage_count: int = 0
-    outage_seconds: float = 0
+    outage_count: int
+    outage_seconds: float
 
 
 class DayAvailability(NamedTuple):
@@ -37,46 +35,38 @@ class ReasonTotal(NamedTuple):
 
 def compute_statistics(*, atms: QuerySet[Atm], day_count: int, now: datetime) -> dict[str, object]:
     start = compute_period_start(day_count=day_count, now=now)
-    observed_time, outage_time = DailyDurations(), DailyDurations()
-    totals: dict[UUID, AtmOutageTotal] = {}
-    for atm_id, name, bank_name, created_at in atms.values_list(
-        "id", "name", "bank__name", "created_at"
-    ):
-        totals[atm_id] = AtmOutageTotal(atm_id, name, bank_name)
-        observed_time.add_interval(max(start, created_at), now)
-    for outage in iterate_outages(atms=atms, start=start, end=now):
-        # An ATM can join `atms` between the two queries.
-        if total := totals.get(outage.atm_id):
-            total.outage_count += 1
-            total.outage_seconds += (outage.end - outage.start).total_seconds()
-            outage_time.add_interval(outage.start, outage.end)
+    observed_time = DailyDurations(day_count)
+    outage_time = DailyDurations(day_count)
+    totals = []
+    for atm, outages in iterate_outages(atms=atms, start=start, end=now):
+        observed_time.add_intervals([(max(start, atm.created_at) - start, now - start)])
+        outage_time.add_intervals(outages)
+        totals.append(_sum_outages(atm, outages))
 
-    days = [start.date() + index * ONE_DAY for index in range(day_count)]
-    delays = list_servicing_delays(atms=atms, start=start)
+    availabilities = map(compute_availability, outage_time.by_day, observed_time.by_day)
+    delays = [delay.total_seconds() for delay in list_servicing_delays(atms=atms, start=start)]
     return {
         "atm_count": len(totals),
-        "availability": compute_availability(
-            outage_time=outage_time.total, observed_time=observed_time.total
-        ),
+        "availability": compute_availability(outage_time.total, observed_time.total),
         "days": [
-            DayAvailability(
-                day,
-                compute_availability(
-                    outage_time=outage_time[day], observed_time=observed_time[day]
-                ),
-            )
-            for day in days
+            DayAvailability(start.date() + timedelta(days=index), availability)
+            for index, availability in enumerate(availabilities)
         ],
-        "outage_count": sum(total.outage_count for total in totals.values()),
-        "median_servicing_seconds": (
-            median(delay.total_seconds() for delay in delays) if delays else None
-        ),
+        "outage_count": sum(total.outage_count for total in totals),
+        "median_servicing_seconds": median(delays) if delays else None,
         "fault_reasons": _count_fault_reasons(atms, start),
-        "worst_atms": sorted(
-            (total for total in totals.values() if total.outage_count),
-            key=lambda total: (-total.outage_seconds, total.name),
-        )[:WORST_ATM_COUNT],
+        "worst_atms": _select_worst_atms(totals),
     }
+
+
+def _sum_outages(atm: Atm, outages: list[Interval]) -> AtmOutageTotal:
+    seconds = sum((end - start).total_seconds() for start, end in outages)
+    return AtmOutageTotal(atm.id, atm.name, atm.bank.name, len(outages), seconds)
+
+
+def _select_worst_atms(totals: list[AtmOutageTotal]) -> list[AtmOutageTotal]:
+    affected = [total for total in totals if total.outage_count]
+    return sorted(affected, key=lambda total: (-total.outage_seconds, total.name))[:WORST_ATM_COUNT]
 
 
 def _count_fault_reasons(atms: QuerySet[Atm], start: datetime) -> list[ReasonTotal]:
