@@ -64,7 +64,7 @@ export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
     sendValues: async ({ position, photoUri, ...fields }) => {
       const atm = await saveAtm(atmId, { ...fields, ...position });
       if (photoUri) {
-        await uploadAtmPhoto({ atmId, uri: photoUri }).catch((error: unknown) => {
+        await uploadAtmPhoto({ atmId: atm.id, uri: photoUri }).catch((error: unknown) => {
           throw new PhotoUploadError(getErrorMessage(error));
         });
       }
@@ -96,5 +96,9 @@ export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
   const { bank_id: isBankChanged, position: isMoved } = formState.dirtyFields;
   const isPlacementNew = !initialAtm?.id || isBankChanged || isMoved;
 
-  return { ...apiForm, duplicate: isPlacementNew ? duplicate : undefined };
+  return {
+    ...apiForm,
+    errorMessage: formState.errors.photoUri?.message ?? apiForm.errorMessage,
+    duplicate: isPlacementNew ? duplicate : undefined,
+  };
 }

@@ -1,0 +1,67 @@
+import type { Overview } from "@laafi/api-types";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { pressButton, renderAsAdmin } from "@test/admin-console";
+import { standInServer } from "@test/stand-in-server";
+
+function setOverview(counts: Partial<Overview>) {
+  standInServer.respondWith("GET /admin/overview", {
+    atm_count: 120,
+    bank_count: 12,
+    operator_count: 8,
+    pending_comment_count: 2,
+    pending_suggestion_count: 3,
+    ...counts,
+  });
+}
+
+test.each([
+  ["ATMs", "120"],
+  ["Banks", "12"],
+  ["Operators", "8"],
+  ["Moderation", "2 to review"],
+  ["Suggested ATMs", "3 to review"],
+])("shows the row %s with %s", async (title, countText) => {
+  setOverview({});
+
+  await renderAsAdmin("/admin");
+
+  const row = await screen.findByRole("button", { name: countText });
+  expect(row).toHaveTextContent(title + countText);
+});
+
+test.each([
+  [{ atm_count: 0 }, /Import the ATMs/],
+  [{ operator_count: 0 }, /Invite an operator/],
+])("points to the next setup step when %j", async (counts, name) => {
+  setOverview(counts);
+
+  await renderAsAdmin("/admin");
+
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
+test("refreshes the counts on return from a section", async () => {
+  setOverview({});
+  await renderAsAdmin("/admin");
+  await screen.findByText("12");
+  await pressButton("Banks");
+  setOverview({ bank_count: 13 });
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("13")).toBeOnTheScreen();
+});
+
+test("opens the Operator Console of the chosen bank", async () => {
+  standInServer.addBank({ name: "Coris Bank" });
+  const bank = standInServer.addBank({ name: "Ecobank" });
+  await renderAsAdmin("/admin");
+  await pressButton("A bank’s console");
+
+  await userEvent.press(await screen.findByRole("radio", { name: "Ecobank" }));
+
+  await waitFor(() =>
+    expect(standInServer.getRequests("GET /operator/atms")[0]?.query).toEqual({ bank_id: bank.id }),
+  );
+});
