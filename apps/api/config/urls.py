@@ -12,7 +12,6 @@ urlpatterns = [
     path("", include("laafi.imports.urls")),
     path("", include("laafi.suggestions.urls")),
     path("", include("laafi.statistics.urls")),
-    path("", include("laafi.alerts.urls")),
     path("", include("laafi.privacy.urls")),
     path("", include("laafi.overview.urls")),
 ]

@@ -137,7 +137,6 @@ SPECTACULAR_SETTINGS = {
         "FaultReason": "laafi.reports.models.FaultReason",
         "Language": "laafi.accounts.models.Language",
         "ReportKind": "laafi.rules.choices.ReportKind",
-        "Role": "laafi.accounts.models.Role",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
