@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { COORDINATE_KEYBOARD_TYPE } from "@/features/map/lib/position-text";
 import { Banner } from "@/shared/components/ui/banner";
 import { Button } from "@/shared/components/ui/button";
 import { DiscardGuard } from "@/shared/components/ui/discard-guard";
@@ -56,7 +57,7 @@ export function ParamsForm({ currentRules }: { currentRules: RuleValues }): Reac
                       control={form.control}
                       name={name}
                       label={t(`admin.params.fields.${name}`)}
-                      keyboardType={section === "bounds" ? "numbers-and-punctuation" : "number-pad"}
+                      keyboardType={section === "bounds" ? COORDINATE_KEYBOARD_TYPE : "number-pad"}
                     />
                   </View>
                 ))}
