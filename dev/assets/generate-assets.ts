@@ -6,6 +6,8 @@ import { chromium } from "@playwright/test";
 import { createPinSvg, PIN_DIMENSIONS } from "@/features/map/lib/pin-svg";
 import { PALETTES } from "@/shared/lib/theme/tokens";
 
+import { getLaunchOptions } from "../../test/e2e/harness/chromium";
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../apps/mobile/assets");
 
 type Asset = { name: string; svg: string; width: number; height: number };
@@ -45,7 +47,7 @@ const pins = (["OK", "WARNING", "ERROR"] as const).flatMap((state) =>
 );
 
 async function renderAssets(assets: Asset[]): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage();
   for (const { name, svg, width, height } of assets) {
     await page.setViewportSize({ width, height });
