@@ -1,11 +1,10 @@
 """Prepares the database for a browser test, directly through the ORM."""
 
-from importlib.util import find_spec
-
 from django.core.cache import cache
 from django.core.management import call_command
 from django.utils.module_loading import import_string
 
+from demo_data import loader
 from laafi.accounts.authentication import issue_token
 from laafi.accounts.models import User
 from laafi.atms.models import Atm
@@ -33,8 +32,7 @@ def create_record(factory_name, fields):
 
 
 def load_demo_data():
-    if find_spec("demo_data"):
-        import_string("demo_data.loader.load_demo_data")()
+    loader.load_demo_data()
 
 
 def find_staff(role):

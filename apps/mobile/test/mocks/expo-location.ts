@@ -28,6 +28,7 @@ export const enableNetworkProviderAsync = jest.fn(answerDialog);
 export const hasServicesEnabledAsync = jest.fn(
   async () => deviceState.locationAccess !== "servicesOff",
 );
+export const getCurrentPositionAsync = jest.fn(async () => getLocation());
 export const getLastKnownPositionAsync = jest.fn(async () => getLocation());
 export const watchPositionAsync = jest.fn(
   async (_options: object, onLocation: (location: object) => void) =>
