@@ -4,6 +4,8 @@ from django.core.files.base import ContentFile
 from django.db import transaction
 
 from laafi.atms.models import Atm
+from laafi.atms.selectors import get_atm
+from laafi.atms.services import increment_list_revision
 from laafi.photos.images import compress_photo
 
 
@@ -18,8 +20,9 @@ def delete_photo(*, atm_id: UUID) -> None:
 
 @transaction.atomic
 def _store_photo(*, atm_id: UUID, photo: "ContentFile[bytes] | None") -> Atm:
-    # Without the row lock, two concurrent uploads would leave one file unreferenced.
-    atm = Atm.objects.select_for_update(no_key=True).get(id=atm_id)
+    # The lock keeps a concurrent upload or edit from writing back the previous file name.
+    increment_list_revision()
+    atm = get_atm(atm_id=atm_id)
     previous_name = atm.photo.name
     atm.photo = photo
     atm.save(update_fields=["photo"])

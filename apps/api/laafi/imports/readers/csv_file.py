@@ -11,7 +11,7 @@ SAMPLE_LENGTH = 64 * 1024
 
 
 def read_csv(text: str) -> Iterator[Record]:
-    # The header decides. A statistical sniffer can take decimal commas for the delimiter.
+    # The header decides. A statistical sniffer takes the comma of "12.36, -1.55" for a delimiter.
     sample = text[:SAMPLE_LENGTH]
     delimiter = max(
         DELIMITERS,

@@ -2,7 +2,7 @@ import json
 from collections.abc import Iterator
 
 from shapely.errors import ShapelyError
-from shapely.geometry import shape
+from shapely.geometry import Point, shape
 
 from laafi.core.errors import ApiError, ErrorCode
 from laafi.imports.candidates import ParsedPosition, PositionError
@@ -51,8 +51,9 @@ def _read_geometry(geometry: object) -> ParsedPosition:
     if not isinstance(geometry, dict):
         return ParsedPosition(error=PositionError.MISSING_POSITION)
     try:
-        # Unlike the centroid, this point is inside a concave building.
-        point = shape(geometry).representative_point()
+        parsed = shape(geometry)
+        # Unlike the centroid, the representative point is inside a concave building.
+        point = parsed if isinstance(parsed, Point) else parsed.representative_point()
         return parse_coordinates(lat_text=str(point.y), lon_text=str(point.x))
     except GEOMETRY_ERRORS:
         return ParsedPosition(error=PositionError.INVALID_POSITION)

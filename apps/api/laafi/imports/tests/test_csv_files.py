@@ -47,6 +47,7 @@ def test_encoding_keeps_accents(encoding):
     [
         "Nom;Coordonnées GPS\nGounghin;12.36, -1.55",
         'name,position\nGounghin,"12.36, -1.55"',
+        "Nom;Position\nGounghin, rue 9;12.36,-1.55",
         "Position\n12.36, -1.55",
         "name,WKT\nGounghin,POINT (-1.55 12.36)",
         "X,Y\n-1.55,12.36",

@@ -40,6 +40,7 @@ def test_geometry_gives_a_point(geometry):
         ({}, "invalid_position"),
         ({"type": "Point", "coordinates": []}, "invalid_position"),
         ({"type": "Point", "coordinates": [None, None]}, "invalid_position"),
+        ({"type": "Point", "coordinates": [float("nan"), 12.36]}, "invalid_longitude"),
         ({"type": "Polygon", "coordinates": [RING[:2]]}, "invalid_position"),
         ({"type": "Point", "coordinates": [657650, 1366790]}, "invalid_latitude"),
     ],

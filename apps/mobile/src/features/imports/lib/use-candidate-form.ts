@@ -1,5 +1,6 @@
 import { z } from "zod/v3";
 
+import { MAX_ATM_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/features/atms/lib/limits";
 import { usePositionSchema } from "@/features/map/lib/position-schema";
 import { toPositionText, type PositionText } from "@/features/map/lib/position-text";
 import type { Position } from "@/shared/lib/geo";
@@ -7,9 +8,6 @@ import { createRequiredTextSchema, createTextSchema } from "@/shared/lib/text-sc
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
 import type { ReviewRow } from "./review-rows";
-
-const MAX_NAME_LENGTH = 80;
-const MAX_NOTE_LENGTH = 200;
 
 export type CandidateBank = Pick<ReviewRow, "bank_id" | "bank_name">;
 type CandidateFields<Coordinates> = {
@@ -37,7 +35,7 @@ export function useCandidateForm(
   const { row, onSave, onClose } = options;
   return useApiForm({
     schema: z.object({
-      name: createRequiredTextSchema(MAX_NAME_LENGTH),
+      name: createRequiredTextSchema(MAX_ATM_NAME_LENGTH),
       bank: z.custom<CandidateBank>(),
       position: usePositionSchema(),
       note: createTextSchema(MAX_NOTE_LENGTH),
