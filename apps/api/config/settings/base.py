@@ -35,11 +35,12 @@ INSTALLED_APPS = [
     "laafi.overview",
 ]
 
-# Each synchronous middleware costs a thread switch per request under ASGI. The few HTML views
-# apply csrf_protect and xframe_options_deny as decorators instead.
+# Under ASGI, each synchronous middleware hook costs a thread switch per request.
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.security.SecurityMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "laafi.core.middleware.NoStoreByDefaultMiddleware",
 ]
 

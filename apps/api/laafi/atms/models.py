@@ -1,4 +1,5 @@
 import secrets
+import uuid
 from pathlib import PurePath
 
 from django.db import models
@@ -27,6 +28,8 @@ class Atm(UUIDModel):
     active = models.BooleanField(default=True)
     last_reset_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
+    # AtmListRevision.number of the last write that named this ATM in only_atm_ids.
+    revision_number = models.PositiveBigIntegerField(default=0, db_default=0)
 
     class Meta:
         constraints = [
@@ -48,5 +51,5 @@ class AtmListRevision(SingletonModel):
     """Versions the public list. Its row lock serialises every write that can change the list."""
 
     number = models.PositiveBigIntegerField(default=0)
-    # Distinguishes equal numbers from before and after a database restore.
-    changed_at = models.DateTimeField(default=timezone.now)
+    # Replaced by each write without only_atm_ids, which invalidates every cached entry.
+    generation = models.UUIDField(default=uuid.uuid4)

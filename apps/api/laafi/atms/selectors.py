@@ -1,7 +1,13 @@
+from typing import NamedTuple
 from uuid import UUID
 
 from laafi.atms.models import Atm, AtmListRevision
 from laafi.core.errors import ApiError, ErrorCode
+
+
+class ListRevision(NamedTuple):
+    generation: UUID | None
+    number: int
 
 
 def get_atm(*, atm_id: UUID) -> Atm:
@@ -17,7 +23,6 @@ def check_atm_active(atm: Atm) -> None:
         raise ApiError(ErrorCode.ATM_RETIRED, f"atm_id={atm.id} is retired")
 
 
-def get_list_revision() -> str:
-    """Return an opaque value that changes with each `increment_list_revision`."""
-    rows = AtmListRevision.objects.values_list("number", "changed_at")
-    return "".join(f"{number}@{changed_at.isoformat()}" for number, changed_at in rows)
+def get_list_revision() -> ListRevision:
+    rows = AtmListRevision.objects.values_list("generation", "number")
+    return ListRevision(*rows[0]) if rows else ListRevision(generation=None, number=0)

@@ -90,7 +90,11 @@ class StatusTransition(models.Model):
     class Meta:
         indexes = [
             models.Index(name="transition_started", fields=["started_at"]),
-            models.Index(name="transition_atm_newest", fields=["atm", "-started_at", "-id"]),
+            models.Index(
+                name="transition_atm_newest",
+                fields=["atm", "-started_at", "-id"],
+                include=["state"],
+            ),
         ]
         constraints = [
             models.CheckConstraint(

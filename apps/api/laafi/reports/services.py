@@ -36,7 +36,7 @@ def submit_report(
     *, report: ReportInput, device_id: UUID, idempotency_key: UUID | None
 ) -> ReportOutcome:
     # The revision lock also serialises the cooldown check with the insert.
-    now = increment_list_revision()
+    now = increment_list_revision(only_atm_ids=[report.atm_id])
     params = get_params()
     profile, _ = Profile.objects.get_or_create(user_id=device_id)
     remaining_seconds = _compute_remaining_cooldown(profile, params, now)

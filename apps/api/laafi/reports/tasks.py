@@ -14,7 +14,8 @@ def record_elapsed_status_changes() -> None:
     statuses = find_unrecorded_statuses(atms=Atm.objects.all(), now=timezone.now())
     if not statuses:
         return
+    atm_ids = [status.id for status in statuses]
     with transaction.atomic():
-        now = increment_list_revision()
-        atms = Atm.objects.filter(id__in=[status.id for status in statuses])
+        now = increment_list_revision(only_atm_ids=atm_ids)
+        atms = Atm.objects.filter(id__in=atm_ids)
         publish_statuses(atm_ids=record_transitions(atms=atms, now=now))

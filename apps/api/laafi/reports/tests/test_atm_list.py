@@ -1,5 +1,6 @@
 import gzip
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
@@ -10,6 +11,7 @@ from laafi.reports.serializers import AtmListSerializer
 from laafi.reports.statuses import get_statuses
 from laafi.reports.tests.api_calls import post_report
 from laafi.reports.tests.factories import ReportFactory
+from laafi.rules.scoring import compute_status
 
 
 def get_only_atm(client):
@@ -118,3 +120,14 @@ def test_cached_list_costs_one_query(anonymous_client, atm, django_assert_num_qu
 
     with django_assert_num_queries(1):
         anonymous_client.get("/atms")
+
+
+def test_report_recomputes_only_its_own_atm(device_client, atm):
+    AtmFactory.create_batch(3)
+    device_client.get("/atms")
+    post_report(device_client, atm)
+
+    with patch("laafi.reports.statuses.compute_status", wraps=compute_status) as spy:
+        device_client.get("/atms")
+
+    assert spy.call_count == 1

@@ -40,6 +40,8 @@ class AtmListMachine(RuleBasedStateMachine):
 
     @rule(index=atm_indexes, kind=st.sampled_from(["fault", "working"]), count=st.integers(1, 3))
     def submit_reports(self, index, kind, count):
+        if not Atm.objects.get(id=self.atm_ids[index]).active:
+            return
         report = ReportInput(atm_id=self.atm_ids[index], kind=kind)
         for _ in range(count):
             self.clock.shift(timedelta(seconds=1))
@@ -57,6 +59,11 @@ class AtmListMachine(RuleBasedStateMachine):
     def rename_atm(self, index, name):
         increment_list_revision()
         Atm.objects.filter(id=self.atm_ids[index]).update(name=name)
+
+    @rule(index=atm_indexes, active=st.booleans())
+    def set_active(self, index, active):
+        increment_list_revision()
+        Atm.objects.filter(id=self.atm_ids[index]).update(active=active)
 
     @rule(decay_hours=st.integers(1, 6), expiry_hours=st.integers(1, 6))
     def update_params(self, decay_hours, expiry_hours):
