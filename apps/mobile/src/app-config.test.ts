@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -7,6 +8,10 @@ import { PALETTES } from "@/shared/lib/theme/tokens";
 import config from "../app.config";
 
 type Permission = { $: { "android:name": string; "tools:node"?: string } };
+
+// Expo deletes the --bundle-output path before it reads the configuration.
+const outputDirectory = mkdtempSync(path.join(tmpdir(), "laafi-bundle-"));
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 function runExpo(commandArguments: string[], environment: Record<string, string>): string {
   return execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {
@@ -79,7 +84,7 @@ test.each([
     "--dev",
     "false",
     "--bundle-output",
-    tmpdir() + "/laafi-release.bundle",
+    path.join(outputDirectory, "index.bundle"),
   ];
 
   expect(() => runExpo(commandArguments, { NODE_ENV: "", ...environment })).toThrow(
