@@ -11,7 +11,11 @@ const ROOT_DIRECTORY = path.join(__dirname, "../../..");
 export const STAFF_PASSWORD = "correct-horse-battery";
 
 type Staff = { id: string; email: string };
-type ReportFields = Partial<ReportRequest> & { atm_id: string; minutesAgo?: number };
+type ReportFields = Partial<ReportRequest> & {
+  atm_id: string;
+  device_user_id?: string;
+  minutesAgo?: number;
+};
 
 /** The real Django server, and the commands that prepare its database. */
 export class ApiServer {
