@@ -4,6 +4,7 @@ import pytest
 import schemathesis
 from django.conf import settings
 from django.core.cache import cache
+from django.core.files.base import ContentFile
 from django.core.wsgi import get_wsgi_application
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
@@ -41,6 +42,7 @@ schema.app = get_wsgi_application()
 @pytest.fixture
 def ids_by_collection(transactional_db, atm, operator):
     """One stored row for each path segment that precedes an `{id}`."""
+    atm.photo.save("photo.jpg", ContentFile(b"JPEG data"))
     report = CommentFactory(atm=atm, fault_reason="no_cash")
     FlagFactory(report=report)
     InterventionFactory(atm=atm, operator=operator)

@@ -3,6 +3,7 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from laafi.core.text import normalize_words
+from laafi.reports.blocked_terms import contains_any_term
 from laafi.reports.models import BlockedTerm, CommentVisibility, Report
 from laafi.rules.selectors import get_params
 
@@ -31,6 +32,6 @@ def _hold_matching_comments(normalized_term: str) -> None:
     matching_ids = [
         report_id
         for report_id, comment in displayed.values_list("id", "comment")
-        if comment and f" {normalized_term} " in f" {normalize_words(comment)} "
+        if comment and contains_any_term(comment, [normalized_term])
     ]
     displayed.filter(id__in=matching_ids).update(comment_visibility=CommentVisibility.HELD)

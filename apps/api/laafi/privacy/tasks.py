@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from celery import shared_task
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from laafi.accounts.models import Profile, Role
@@ -24,6 +24,14 @@ def detach_old_device_ids() -> None:
     Mute.objects.filter(created_at__lt=cutoff).delete()
     DeviceBlock.objects.filter(report__created_at__lt=cutoff).update(report=None)
     _delete_inactive_profiles(cutoff)
+    _delete_expired_throttle_counters()
+
+
+def _delete_expired_throttle_counters() -> None:
+    # A counter holds a hashed address and request times, and DatabaseCache keeps expired rows
+    # until its table is full.
+    with connection.cursor() as cursor:
+        cursor.execute("DELETE FROM core_cache WHERE expires < %s", [timezone.now()])
 
 
 @transaction.atomic

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 from django.apps import apps
+from django.db import connection
 
 from laafi.accounts.models import Profile
 from laafi.moderation.blocks import block_device
@@ -88,6 +89,20 @@ def test_blocked_device_loses_its_links_to_old_reports(report, time_machine):
 
     block = DeviceBlock.objects.get()
     assert (block.report, block.profile.last_report_at) == (None, None)
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_count"), [(59, 1), (61, 0)])
+def test_throttle_counter_is_deleted_once_expired(
+    now, device_client, atm, time_machine, age_seconds, expected_count
+):
+    post_report(device_client, atm)
+    time_machine.shift(age_seconds)
+
+    detach_old_device_ids()
+
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT count(*) FROM core_cache")
+        assert cursor.fetchone() == (expected_count,)
 
 
 def test_staff_profiles_are_kept(admin, operator):

@@ -24,8 +24,8 @@
   <li><strong>Your ATM suggestions</strong>: the location, the bank and the note.</li>
   <li><strong>The comments that you flag</strong> and the authors that you mute.</li>
   <li>
-    <strong>A hash of your IP address</strong>, to limit bursts of requests. It is not linked to your
-    reports. The address itself may appear in the server’s error log.
+    <strong>A hash of your IP address</strong>, to limit bursts of requests. It is erased within two
+    days. The address itself may appear in the server’s error log.
   </li>
 </ul>
 

@@ -26,8 +26,8 @@
   <li><strong>Vos propositions de GAB</strong> : l’emplacement, la banque et la note.</li>
   <li><strong>Les abus que vous signalez</strong> et les auteurs que vous masquez.</li>
   <li>
-    <strong>Une empreinte de votre adresse IP</strong>, pour limiter les envois en rafale. Elle n’est
-    pas liée à vos signalements. L’adresse elle-même peut figurer dans le journal d’erreurs du serveur.
+    <strong>Une empreinte de votre adresse IP</strong>, pour limiter les envois en rafale. Elle est
+    effacée sous deux jours. L’adresse elle-même peut figurer dans le journal d’erreurs du serveur.
   </li>
 </ul>
 
