@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { deviceState } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -18,10 +19,6 @@ async function openCommentOptions(authorDeviceId: string) {
   await renderApp(`/atm/${atm.id}`);
   await pressButton("Comment options");
   return { id: report.id, headers: { "x-device-id": DEVICE_ID } };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("flags the comment of another author", async () => {

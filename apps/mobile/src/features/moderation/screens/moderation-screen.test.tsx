@@ -1,6 +1,7 @@
 import type { BlockedTerm, QueueReport } from "@laafi/api-types";
 import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -31,10 +32,6 @@ function serveQueue(...overrides: Partial<QueueReport>[]) {
 async function openTab(name: string) {
   await renderApp("/admin/moderation", { signedInAs: standInServer.addAdmin() });
   await userEvent.press(await screen.findByRole("tab", { name }));
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("reports", () => {

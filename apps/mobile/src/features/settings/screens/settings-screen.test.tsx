@@ -2,12 +2,9 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
 import { deviceState } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function selectOption(rowName: RegExp, optionName: string) {
   await pressButton(rowName);
