@@ -25,7 +25,7 @@
   <li><strong>The comments that you flag</strong> and the authors that you mute.</li>
   <li>
     <strong>A hash of your IP address</strong>, to limit bursts of requests. It is erased within two
-    days. The address itself may appear in the server’s error log.
+    days.
   </li>
 </ul>
 

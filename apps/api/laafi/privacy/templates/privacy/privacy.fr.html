@@ -27,7 +27,7 @@
   <li><strong>Les abus que vous signalez</strong> et les auteurs que vous masquez.</li>
   <li>
     <strong>Une empreinte de votre adresse IP</strong>, pour limiter les envois en rafale. Elle est
-    effacée sous deux jours. L’adresse elle-même peut figurer dans le journal d’erreurs du serveur.
+    effacée sous deux jours.
   </li>
 </ul>
 
