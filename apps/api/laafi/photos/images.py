@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from laafi.core.errors import ApiError, ErrorCode
 
@@ -33,21 +33,24 @@ def _decode_image(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            return _copy_pixels(ImageOps.exif_transpose(image))
+            return _copy_upright_pixels(image)
     except Image.DecompressionBombError:
         raise ApiError(
             ErrorCode.IMAGE_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT} pixels"
         ) from None
-    # Pillow raises SyntaxError for a malformed PNG chunk or EXIF block.
-    except (OSError, SyntaxError, ValueError):
+    # Pillow raises SyntaxError for a malformed PNG chunk, and IndexError for an empty EXIF tag.
+    except (IndexError, OSError, SyntaxError, ValueError):
         raise ApiError(
             ErrorCode.INVALID_IMAGE, f"file is not a valid image ({', '.join(ACCEPTED_FORMATS)})"
         ) from None
 
 
-def _copy_pixels(image: Image.Image) -> Image.Image:
+def _copy_upright_pixels(image: Image.Image) -> Image.Image:
     """Composite `image` onto a new white image, which has no metadata for Pillow to write."""
     overlay = image.convert("RGBA")
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(overlay, mask=overlay)
-    return canvas
+    # exif_transpose serialises the image's tags again, and fails on those that cameras malform.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(canvas)

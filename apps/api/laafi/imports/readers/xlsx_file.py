@@ -12,6 +12,7 @@ from laafi.imports.readers.tables import MAX_COLUMN_COUNT, Row, read_tables
 
 # 5,000 rows of 50 columns take about 12 MB of XML.
 MAX_UNCOMPRESSED_BYTES = 20 * settings.MEGABYTE
+MAX_COMPRESSION_RATIO = 100
 
 
 def read_xlsx(content: bytes) -> Iterator[Record]:
@@ -31,10 +32,10 @@ def _check_uncompressed_size(content: bytes) -> None:
     # zipfile reads no more than a member's declared size, so a false one cannot pass the limit.
     with ZipFile(BytesIO(content)) as archive:
         byte_count = sum(member.file_size for member in archive.infolist())
-    if byte_count > MAX_UNCOMPRESSED_BYTES:
+    limit = min(MAX_UNCOMPRESSED_BYTES, MAX_COMPRESSION_RATIO * len(content))
+    if byte_count > limit:
         raise ApiError(
-            ErrorCode.PAYLOAD_TOO_LARGE,
-            f"file expands to {byte_count} bytes; the limit is {MAX_UNCOMPRESSED_BYTES}",
+            ErrorCode.PAYLOAD_TOO_LARGE, f"file expands to {byte_count} bytes; the limit is {limit}"
         )
 
 

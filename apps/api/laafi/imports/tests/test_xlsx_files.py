@@ -49,8 +49,14 @@ def test_wrong_declared_dimensions_lose_no_row():
     assert parse_rows(replace_in_archive(b'ref="A1:D3"', b'ref="A1:A1"')) == ROWS
 
 
-def test_workbook_that_expands_beyond_20_mb_is_refused():
-    content = replace_in_archive(b"</sheetData>", b"<row/>" * 4_000_000 + b"</sheetData>")
+@pytest.mark.parametrize(
+    ("row_template", "row_count"),
+    [('<row r="{}" customHeight="1"/>', 700_000), ("<row/>", 500_000)],
+    ids=["over 20 MB", "over 100 times"],
+)
+def test_workbook_that_expands_beyond_the_limit_is_refused(row_template, row_count):
+    rows = "".join(map(row_template.format, range(row_count)))
+    content = replace_in_archive(b"</sheetData>", f"{rows}</sheetData>".encode())
 
     assert get_refusal(content)["code"] == "payload_too_large"
 

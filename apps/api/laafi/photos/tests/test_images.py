@@ -31,6 +31,15 @@ def test_orientation_6_is_rotated_clockwise(camera_jpeg):
     assert photo.getpixel((20, 10)) == pytest.approx((255, 0, 0), abs=5)
 
 
+def test_malformed_exif_tag_does_not_prevent_the_rotation():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Tecno"})
+    # Renames the text tag Make (0x010F) to the numeric tag XResolution (0x011A).
+    content = encode_image(exif=exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a"))
+
+    assert compress_and_open(content).size == (40, 80)
+
+
 def test_metadata_is_removed(camera_jpeg):
     photo = compress_and_open(camera_jpeg)
 

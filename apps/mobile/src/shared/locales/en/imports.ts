@@ -57,7 +57,7 @@ export const imports: typeof french = {
     },
     optionalColumns: { title: "Optional columns", description: "Name, Bank, Note." },
     replacesList: "The file replaces the current list and your changes.",
-    tooLarge: "This file is over 5 MB, or over 20 MB once uncompressed.",
+    tooLarge: "This file is over 5 MB, or too large once uncompressed.",
   },
   edit: {
     title: "Check this ATM",

@@ -55,7 +55,7 @@ export const imports = {
     },
     optionalColumns: { title: "Colonnes facultatives", description: "Nom, Banque, Repère." },
     replacesList: "Le fichier remplace la liste affichée et vos modifications.",
-    tooLarge: "Ce fichier dépasse 5 Mo, ou 20 Mo une fois décompressé.",
+    tooLarge: "Ce fichier dépasse 5 Mo, ou devient trop lourd une fois décompressé.",
   },
   edit: {
     title: "Vérifier ce GAB",
