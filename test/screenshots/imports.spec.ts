@@ -67,3 +67,13 @@ captureState("empty", {
     await expect(page.getByText(t.imports.empty)).toBeVisible();
   },
 });
+
+captureState("choose-bank", {
+  ...IMPORT_SCREEN,
+  allVariants: true,
+  steps: async ({ page, t }) => {
+    await page.getByRole("radio", { name: "15" }).click();
+    await page.getByRole("checkbox", { name: t.imports.selectAll }).click();
+    await expect(page.getByRole("button", { name: "15" })).toBeVisible();
+  },
+});

@@ -20,6 +20,8 @@ export function CandidateSheet(props: CandidateFormOptions): ReactNode {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, hasUnsavedChanges, errorMessage } = useCandidateForm(props);
   const [isDiscarding, setIsDiscarding] = useState(false);
+  // On a small phone, the position's own error is below the visible part of the sheet.
+  const isPositionInvalid = Boolean(form.formState.errors.position);
 
   return (
     <Sheet
@@ -28,7 +30,9 @@ export function CandidateSheet(props: CandidateFormOptions): ReactNode {
       onClose={hasUnsavedChanges ? () => setIsDiscarding(true) : onClose}
       footer={
         <>
-          <InlineError message={errorMessage} />
+          <InlineError
+            message={isPositionInvalid ? t("imports.edit.invalidPosition") : errorMessage}
+          />
           <Button label={t("imports.edit.apply")} isLoading={isSubmitting} onPress={submit} />
         </>
       }

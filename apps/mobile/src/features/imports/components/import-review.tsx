@@ -60,9 +60,9 @@ export function ImportReview({ header, candidates, file }: ImportReviewProps): R
             />
           ) : (
             <Typography
-              variant="label"
+              variant="meta"
               color="muted"
-              maxFontSizeMultiplier={1.3}
+
               className="text-center"
             >
               {t("imports.nothingSaved")}

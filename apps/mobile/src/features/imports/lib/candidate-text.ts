@@ -9,6 +9,7 @@ export function describeProblem(candidate: ImportCandidate): string | undefined 
   if (position_error) return t(`imports.positionError.${position_error}`);
   if (duplicate_of) {
     const { origin, name, distance_meters } = duplicate_of;
+    if (origin === "active_atm" && name === candidate.name) return t("imports.alreadyRegistered");
     return t(`imports.duplicateOf.${origin}`, { name, meters: distance_meters });
   }
   if (has_swapped_coordinates) return t("imports.swapped");

@@ -2,7 +2,16 @@ import type { ReviewStatus } from "@laafi/api-types";
 
 import { createCandidate } from "@test/imports";
 
-import { mergeReviewedRows } from "./review-rows";
+import { createReviewRows, mergeReviewedRows } from "./review-rows";
+
+test("lists the excluded rows last", () => {
+  const rows = createReviewRows([
+    createCandidate({ review_status: "duplicate" }),
+    createCandidate(),
+  ]);
+
+  expect(rows.map((row) => row.review_status)).toEqual(["ready", "duplicate"]);
+});
 
 test.each<[ReviewStatus, boolean, ReviewStatus, boolean]>([
   ["ready", false, "ready", false],

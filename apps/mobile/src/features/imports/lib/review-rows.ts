@@ -26,10 +26,21 @@ export function isSelectable(candidate: ImportCandidate): boolean {
   return isReady(candidate) || isBankRequired(candidate);
 }
 
-/** Selects the ready rows or, in a file that names no bank, the rows that wait for one. */
+function isExcluded({ review_status }: ImportCandidate): boolean {
+  return FILTER_BY_STATUS[review_status] === "excluded";
+}
+
+/**
+ * Puts the excluded rows last, since they are the majority of a list that is imported again.
+ * Selects the ready rows or, in a file that names no bank, the rows that wait for one.
+ */
 export function createReviewRows(candidates: ImportCandidate[]): ReviewRow[] {
   const isPreselected = candidates.some(({ bank_name }) => bank_name) ? isReady : isBankRequired;
-  return candidates.map((candidate, index) => ({
+  const orderedCandidates = [
+    ...candidates.filter((candidate) => !isExcluded(candidate)),
+    ...candidates.filter(isExcluded),
+  ];
+  return orderedCandidates.map((candidate, index) => ({
     ...candidate,
     index,
     isSelected: isPreselected(candidate),

@@ -26,6 +26,14 @@ async function renameGounghin() {
 test.each<[string, boolean, Partial<ImportCandidate>]>([
   ["Bank of Africa · Confirmed ATM", true, {}],
   ["Bank of Africa · Branch", true, { is_branch: true }],
+  [
+    "Already registered",
+    false,
+    {
+      review_status: "duplicate",
+      duplicate_of: { name: "Gounghin", origin: "active_atm", distance_meters: 0 },
+    },
+  ],
   ["Bank to choose", false, WITHOUT_BANK],
   ["Outside supported city", false, { review_status: "outside_city" }],
   [

@@ -19,6 +19,7 @@ export const imports: typeof french = {
   bankRequired: "Bank to choose",
   outsideCity: "Outside supported city",
   swapped: "Latitude and longitude swapped",
+  alreadyRegistered: "Already registered",
   duplicateOf: {
     active_atm: "{{meters}} m from “{{name}}”",
     retired_atm: "{{meters}} m from “{{name}}”, retired",
@@ -64,6 +65,7 @@ export const imports: typeof french = {
     name: "Name",
     note: "Note (optional)",
     newBank: "The import will create this bank.",
+    invalidPosition: "Correct the position.",
     apply: "Apply",
   },
   confirm: {

@@ -17,6 +17,7 @@ export const imports = {
   bankRequired: "Banque à choisir",
   outsideCity: "En dehors de la ville couverte",
   swapped: "Latitude et longitude inversées",
+  alreadyRegistered: "Déjà enregistré",
   duplicateOf: {
     active_atm: "À {{meters}} m de « {{name}} »",
     retired_atm: "À {{meters}} m de « {{name}} », retiré",
@@ -62,6 +63,7 @@ export const imports = {
     name: "Nom",
     note: "Repère (facultatif)",
     newBank: "Cette banque sera créée à l’import.",
+    invalidPosition: "Corrigez la position.",
     apply: "Appliquer",
   },
   confirm: {
