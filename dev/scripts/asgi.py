@@ -2,7 +2,7 @@
 
 import threading
 
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 from celery.signals import task_postrun
 from django.conf import settings
 from django.db import connections
@@ -12,7 +12,7 @@ from config.celery import app
 
 __all__ = ["application"]
 
-beat_service = Service(app, scheduler_cls="celery.beat:Scheduler")
+beat_service = Service(app, scheduler_cls=Scheduler)
 beat_thread = threading.Thread(target=beat_service.start, name="beat", daemon=True)
 
 

@@ -2,8 +2,9 @@ import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo, Socket } from "node:net";
 
-import type { ErrorCode } from "@laafi/api-types";
 import { Server as SocketServer } from "socket.io";
+
+import type { ErrorCode } from "@laafi/api-types";
 
 import { matchesRoute, readRequest, writeReply } from "./http";
 import { Refusal, type ErrorContext } from "./refusal";

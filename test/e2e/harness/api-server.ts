@@ -36,6 +36,8 @@ export class ApiServer {
   async start(): Promise<void> {
     this.url = await this.readResult();
     await this.call("migrate_database");
+    // The first request imports every view, which can outlast the app's timeout on a busy machine.
+    await fetch(`${this.url}/health`);
   }
 
   async stop(): Promise<void> {

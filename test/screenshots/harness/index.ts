@@ -1,10 +1,10 @@
 import path from "node:path";
 
-import type { Error as ErrorBody, Role } from "@laafi/api-types";
 import type { Page } from "@playwright/test";
 
 import { en } from "@/shared/locales/en";
 import { fr } from "@/shared/locales/fr";
+import type { Error as ErrorBody, Role } from "@laafi/api-types";
 
 import { test } from "./demo-fixtures";
 import { DISPLAY_VARIANTS, emulateSafeArea } from "./variants";
