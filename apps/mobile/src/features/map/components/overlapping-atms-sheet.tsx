@@ -7,6 +7,7 @@ import { openAtmDetail } from "@/features/atms/lib/navigation";
 import { useBanksById } from "@/features/atms/lib/use-atm-data";
 import { Sheet } from "@/shared/components/ui/sheet";
 import { getDistanceMeters } from "@/shared/lib/geo";
+import { sortByKey } from "@/shared/lib/sort";
 
 import { useCityPosition } from "../lib/use-city-position";
 
@@ -16,6 +17,11 @@ export function OverlappingAtmsSheet({ atms, onClose }: OverlappingAtmsSheetProp
   const { t } = useTranslation();
   const banksById = useBanksById();
   const userPosition = useCityPosition();
+  const rows = atms.map((atm) => ({
+    atm,
+    bank: banksById.get(atm.bank_id),
+    distanceMeters: userPosition ? getDistanceMeters(userPosition, atm) : undefined,
+  }));
 
   function openAtm(atmId: string): void {
     onClose();
@@ -28,14 +34,8 @@ export function OverlappingAtmsSheet({ atms, onClose }: OverlappingAtmsSheetProp
       closeLabel={t("common.close")}
       onClose={onClose}
     >
-      {atms.map((atm) => (
-        <AtmRow
-          key={atm.id}
-          atm={atm}
-          bank={banksById.get(atm.bank_id)}
-          distanceMeters={userPosition ? getDistanceMeters(userPosition, atm) : undefined}
-          onPress={openAtm}
-        />
+      {sortByKey(rows, (row) => row.distanceMeters ?? row.atm.name).map((row) => (
+        <AtmRow key={row.atm.id} {...row} onPress={openAtm} />
       ))}
     </Sheet>
   );

@@ -18,7 +18,7 @@ export const map = {
   },
   location: {
     undetermined: {
-      message: "Trouvez le GAB en service le plus proche de vous.",
+      message: "Trouvez un GAB en service près de vous.",
       action: "Activer la localisation",
     },
     denied: {
