@@ -49,8 +49,11 @@ captureState("queue", ADMIN_SCREEN);
 captureState("queue-long-name", { ...ADMIN_SCREEN, seed: createHeldComment, allVariants: true });
 captureState("queue-all", {
   ...ADMIN_SCREEN,
-  steps: ({ page, t }) =>
-    page.getByRole("radio", { name: t.moderation.queues.reports.label }).click(),
+  intercept: { [`${QUEUE_PATH}?queue=reports&cursor=*`]: "pending" },
+  steps: async ({ page, t }) => {
+    await page.getByRole("radio", { name: t.moderation.queues.reports.label }).click();
+    await page.getByRole("listitem").nth(5).waitFor();
+  },
 });
 captureState("queue-loading", { ...ADMIN_SCREEN, intercept: { [QUEUE_PATH]: "pending" } });
 captureState("queue-error", { ...ADMIN_SCREEN, intercept: { [QUEUE_PATH]: "server_error" } });
