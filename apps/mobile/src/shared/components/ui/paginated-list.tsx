@@ -51,7 +51,7 @@ export function PaginatedList<Item extends { id: string }>({
       ListFooterComponent={
         <>
           {isFetchNextPageError && <ErrorState error={error} onRetry={fetchNextPage} />}
-          {hasNextPage && !isFetchNextPageError && <ListSkeleton rowCount={1} />}
+          {query.isFetchingNextPage && <ListSkeleton rowCount={1} />}
         </>
       }
     />
