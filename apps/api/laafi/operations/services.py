@@ -14,7 +14,7 @@ from laafi.reports.transitions import publish_statuses, record_transitions
 @transaction.atomic
 def record_intervention(*, atm_id: UUID, operator: User, idempotency_key: UUID | None) -> bool:
     """Reset the ATM's score. Return False, and reset nothing, for a replayed `idempotency_key`."""
-    now = increment_list_revision()
+    now = increment_list_revision(only_atm_ids=[atm_id])
     if _is_replay(atm_id, operator, idempotency_key):
         return False
     check_atm_active(get_atm(atm_id=atm_id))

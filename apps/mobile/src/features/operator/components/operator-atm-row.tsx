@@ -1,5 +1,4 @@
 import type { OperatorAtm } from "@laafi/api-types";
-import clsx from "clsx";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
@@ -11,8 +10,8 @@ import { Typography } from "@/shared/components/ui/typography";
 
 import { AtmStatusLines } from "./atm-status-lines";
 
-/** In a narrower window, measured at the system text size, the button moves under the text. */
-const MIN_INLINE_BUTTON_WIDTH = 350;
+/** With less room beside the button, the button wraps under the summary. */
+const MIN_SUMMARY_WIDTH = 184;
 
 type OperatorAtmRowProps = {
   atm: OperatorAtm;
@@ -26,18 +25,15 @@ export const OperatorAtmRow = memo(function OperatorAtmRow({
   onMarkServiced,
 }: OperatorAtmRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_BUTTON_WIDTH;
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <View className={clsx("border-b border-divider", !isStacked && "flex-row items-center gap-2")}>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 border-b border-divider py-2">
       <Pressable
         role="button"
         onPress={() => openAtmHistory(atm.id)}
-        className={clsx(
-          "flex-row items-center gap-2.5 active:opacity-60",
-          isStacked ? "pt-3" : "flex-1 py-3",
-        )}
+        className="min-h-12 shrink grow flex-row items-center gap-2.5 py-1 active:opacity-60"
+        style={{ flexBasis: MIN_SUMMARY_WIDTH * fontScale }}
       >
         <StateGlyph state={atm.state} size={28} />
         <View className="flex-1 gap-0.5">
@@ -48,7 +44,6 @@ export const OperatorAtmRow = memo(function OperatorAtmRow({
           <AtmStatusLines atm={atm} />
         </View>
       </Pressable>
-      <View className={isStacked ? "items-start pb-2 pl-[38px] pt-1" : undefined}>
         <Button
           isCompact
           variant={atm.state === "OK" ? "soft" : "primary"}
@@ -56,7 +51,6 @@ export const OperatorAtmRow = memo(function OperatorAtmRow({
           accessibilityLabel={t("operator.servicing.actionFor", { name: atm.name })}
           onPress={() => onMarkServiced(atm)}
         />
-      </View>
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
 async function openAtm({ active = true } = {}) {
@@ -17,6 +17,7 @@ async function openAtm({ active = true } = {}) {
   });
   standInServer.respondWith("GET /operator/reports", { next_cursor: null, results: [] });
   await renderApp(`/operator/atms/${atm.id}`, { signedInAs: standInServer.addOperator() });
+  await waitForLiveConnection();
   return atm;
 }
 

@@ -68,7 +68,7 @@ export function StatisticsScreen(): ReactNode {
     <ScrollScreen
       title={t("statistics.title")}
       refreshControl={refreshControl}
-      footer={query.data && <ExportButton bank={query.data.bank} days={days} />}
+      footer={query.data?.atm_count ? <ExportButton bank={query.data.bank} days={days} /> : null}
     >
       <View className="gap-2 pb-4">
         <BankSwitcher bankName={query.data?.bank?.name} />
