@@ -55,6 +55,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // A Playwright fixture must destructure its first parameter, even when it uses none of it.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "no-nested-ternary": "error",
       // tsc checks these, and they parse every imported package again.
       "import/default": "off",

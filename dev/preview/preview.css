@@ -14,7 +14,13 @@ body {
   scrollbar-width: none;
 }
 
-/* The app draws its own focus state around inputs. */
+/* react-native-web ignores thumbColor on a checked Switch. */
+div:has(+ input[role="switch"]) {
+  background-color: var(--on-fill) !important;
+}
+
+/* The app draws its own focus state around inputs, and a sheet's backdrop needs none. */
+[aria-hidden="true"],
 input,
 textarea {
   outline: none;
