@@ -7,14 +7,16 @@ import { useServerNow } from "@/shared/lib/server-clock";
 
 import { formatEvidence, getLatestEvent } from "../lib/evidence";
 
-export function EvidenceLine({ atm }: { atm: Atm }): ReactNode {
+type EvidenceLineProps = { atm: Atm; variant?: "label" | "chip" };
+
+export function EvidenceLine({ atm, variant = "label" }: EvidenceLineProps): ReactNode {
   useTranslation();
   const now = useServerNow();
   const event = getLatestEvent(atm, now);
   const isPositive = atm.state === "OK" && event !== null && event.kind !== "fault";
   return (
     <Typography
-      variant="label"
+      variant={variant}
       weight={isPositive ? "semibold" : "regular"}
       color={isPositive ? "ok" : "muted"}
     >

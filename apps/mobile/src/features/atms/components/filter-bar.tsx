@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Star from "lucide-react-native/icons/star";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Chip } from "@/shared/components/ui/chip";
 import { ChipRow } from "@/shared/components/ui/chip-row";
@@ -10,7 +10,11 @@ import { ChipRow } from "@/shared/components/ui/chip-row";
 import { BankFilterSheet } from "./bank-filter-sheet";
 import { useFilters } from "../lib/use-filters";
 
+/** Below this width, the full French label pushes the favourites chip off the screen. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export function FilterBar(): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const { t } = useTranslation();
   const { isWorkingOnly, isFavoritesOnly, bankIds } = useFilters();
   const [isBankSheetOpen, setIsBankSheetOpen] = useState(false);
@@ -18,7 +22,7 @@ export function FilterBar(): ReactNode {
     <>
       <ChipRow>
         <Chip
-          label={t("atms.filters.workingOnly")}
+          label={isNarrow ? t("atms.filters.workingOnlyShort") : t("atms.filters.workingOnly")}
           leading={<View className="h-2.5 w-2.5 rounded-full bg-ok-fill" />}
           isSelected={isWorkingOnly}
           onPress={() => useFilters.setState({ isWorkingOnly: !isWorkingOnly })}

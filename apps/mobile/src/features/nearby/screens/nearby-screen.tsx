@@ -110,8 +110,8 @@ export function NearbyScreen(): ReactNode {
       <View pointerEvents="none" className="absolute inset-x-0 bottom-0">
         <LinearGradient
           colors={[`${palette.background}00`, palette.background]}
-          locations={[0, 0.3]}
-          style={{ height: tabBarClearance }}
+          locations={[0, 0.2]}
+          style={{ height: tabBarClearance + 12 }}
         />
       </View>
     </View>

@@ -12,11 +12,11 @@ export function BaseInput({ className, ...inputProps }: BaseInputProps): ReactNo
   const { palette, scheme } = useTheme();
   return (
     <TextInput
-      className={clsx("min-w-0 flex-1 font-regular text-body text-foreground", className)}
+      className={clsx("min-w-0 flex-1 font-regular text-input text-foreground", className)}
       placeholderTextColor={palette.muted}
       cursorColor={palette.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+      maxFontSizeMultiplier={TYPE_SCALE.input.maxScale}
       {...inputProps}
     />
   );

@@ -28,7 +28,7 @@ export function SelectField({
         onPress={onPress}
         className="flex-1 flex-row items-center gap-2 px-4 py-3.5 active:opacity-70"
       >
-        <Typography color={value ? "foreground" : "muted"} className="flex-1">
+        <Typography variant="input" color={value ? "foreground" : "muted"} className="flex-1">
           {value ?? placeholder}
         </Typography>
         <Icon icon={ChevronDown} />

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Modal, Pressable, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SheetScrollView } from "./sheet-scroll-view";
 import { Typography } from "./typography";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -82,13 +83,7 @@ export function Sheet(props: SheetProps): ReactNode {
                   </View>
                 </View>
               </GestureDetector>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="px-5 pb-2"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               {footer ? <View className="gap-2 px-5 pt-2">{footer}</View> : null}
             </View>
           </Animated.View>

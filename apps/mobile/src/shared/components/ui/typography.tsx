@@ -13,6 +13,7 @@ const VARIANTS: Record<keyof typeof TYPE_SCALE, { className: string; weight: Wei
   body: { className: "text-body", weight: "regular" },
   label: { className: "text-label", weight: "regular" },
   meta: { className: "text-meta", weight: "regular" },
+  input: { className: "text-input", weight: "regular" },
   button: { className: "text-button", weight: "semibold" },
   chip: { className: "text-chip", weight: "semibold" },
   header: { className: "text-header", weight: "bold" },

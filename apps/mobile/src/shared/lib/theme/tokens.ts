@@ -66,6 +66,7 @@ export const TYPE_SCALE = {
   body: { fontSize: 15, lineHeight: 22, maxScale: 2 },
   label: { fontSize: 13, lineHeight: 18, maxScale: 2 },
   meta: { fontSize: 12, lineHeight: 16, maxScale: 2 },
+  input: { fontSize: 15, lineHeight: 20, maxScale: 1.5 },
   button: { fontSize: 15, lineHeight: 20, maxScale: 1.5 },
   chip: { fontSize: 13, lineHeight: 18, maxScale: 1.5 },
   header: { fontSize: 18, lineHeight: 22, maxScale: 1.2 },

@@ -33,6 +33,7 @@ export const atms: typeof french = {
   noMapsApp: "No maps app is installed.",
   filters: {
     workingOnly: "Working only",
+    workingOnlyShort: "Working only",
     favoritesOnly: "Favourites only",
     banks_zero: "Banks",
     banks_one: "{{count}} bank",

@@ -31,6 +31,7 @@ export const atms = {
   noMapsApp: "Aucune application de cartes n’est installée.",
   filters: {
     workingOnly: "En service uniquement",
+    workingOnlyShort: "En service",
     favoritesOnly: "Favoris uniquement",
     banks_zero: "Banques",
     banks_one: "{{count}} banque",
