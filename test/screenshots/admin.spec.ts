@@ -102,7 +102,9 @@ captureState("params-bounds", {
   allVariants: true,
   steps: async ({ page, t }) => {
     await page.getByLabel(t.admin.params.fields.city_bounds.maxLon).fill("-1,48");
-    await page.mouse.wheel(0, 1000);
+    await page
+      .getByText(t.admin.params.effects.exclusion_other.replace("{{count}}", ""))
+      .scrollIntoViewIfNeeded();
   },
 });
 

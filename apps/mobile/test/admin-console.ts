@@ -1,14 +1,11 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "./press-button";
 import { renderApp } from "./render-app";
 import { standInServer } from "./stand-in-server";
 
 export function renderAsAdmin(url: string): Promise<void> {
   return renderApp(url, { signedInAs: standInServer.addAdmin() });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 /** Replaces the text of each field, which is named by its label. */

@@ -1,13 +1,13 @@
-import Info from "lucide-react-native/icons/info";
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { COORDINATE_KEYBOARD_TYPE } from "@/features/map/lib/position-text";
-import { Banner } from "@/shared/components/ui/banner";
 import { Button } from "@/shared/components/ui/button";
 import { DiscardGuard } from "@/shared/components/ui/discard-guard";
 import { FormTextField } from "@/shared/components/ui/form-text-field";
+import { Icon } from "@/shared/components/ui/icon";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
 import { Typography } from "@/shared/components/ui/typography";
@@ -16,7 +16,7 @@ import type { RuleValues } from "../lib/params-schema";
 import { useParamsForm } from "../lib/use-params-form";
 
 const SECTIONS = [
-  { section: "thresholds", rows: [["warn_threshold"], ["fault_threshold"]] },
+  { section: "thresholds", rows: [["warn_threshold", "fault_threshold"]] },
   { section: "durations", rows: [["decay_hours"], ["expiry_hours"]] },
   { section: "cooldown", rows: [["cooldown_minutes"]] },
   {
@@ -63,7 +63,12 @@ export function ParamsForm({ currentRules }: { currentRules: RuleValues }): Reac
                 ))}
               </View>
             ))}
-            <Banner icon={Info} tone="muted" message={describeEffect(section)} />
+            <View className="flex-row gap-2 px-1">
+              <Icon icon={CornerDownRight} color="muted" size={18} />
+              <Typography variant="label" className="flex-1">
+                {describeEffect(section)}
+              </Typography>
+            </View>
           </View>
         ))}
       </View>

@@ -95,10 +95,12 @@ export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
   }, [atms, atmId, bankId, positionText]);
   const { bank_id: isBankChanged, position: isMoved } = formState.dirtyFields;
   const isPlacementNew = !initialAtm?.id || isBankChanged || isMoved;
+  // On a small screen, the position and its error are below the visible area.
+  const positionNotice = formState.errors.position && t("admin.atmForm.checkPosition");
 
   return {
     ...apiForm,
-    errorMessage: formState.errors.photoUri?.message ?? apiForm.errorMessage,
+    errorMessage: formState.errors.photoUri?.message ?? positionNotice ?? apiForm.errorMessage,
     duplicate: isPlacementNew ? duplicate : undefined,
   };
 }

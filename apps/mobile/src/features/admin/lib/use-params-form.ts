@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -34,7 +35,16 @@ export function useParamsForm(currentRules: RuleValues): ParamsForm {
       closeScreen();
     },
   });
-  const enteredValues = useWatch({ control: apiForm.form.control });
+  const { control, formState, trigger } = apiForm.form;
+  const enteredValues = useWatch({ control });
+
+  // An order error is shown on the upper field, and can also be corrected in the lower one.
+  const hasOrderedFieldError = Boolean(
+    formState.errors.fault_threshold ?? formState.errors.city_bounds,
+  );
+  useEffect(() => {
+    if (hasOrderedFieldError) void trigger(["fault_threshold", "city_bounds"]);
+  }, [enteredValues, hasOrderedFieldError, trigger]);
 
   function describeEffect(section: RuleSection): string {
     const { fieldNames, describeRules } = RULE_EFFECTS[section];

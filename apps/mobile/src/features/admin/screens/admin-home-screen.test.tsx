@@ -1,7 +1,8 @@
 import type { Overview } from "@laafi/api-types";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { pressButton, renderAsAdmin } from "@test/admin-console";
+import { renderAsAdmin } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { standInServer } from "@test/stand-in-server";
 
 function setOverview(counts: Partial<Overview>) {

@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 
-import { fillFields, pressButton, renderAsAdmin, selectBank } from "@test/admin-console";
+import { fillFields, renderAsAdmin, selectBank } from "@test/admin-console";
 import { deviceState } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { standInServer } from "@test/stand-in-server";
 
 const POSITION = { lat: 12.3714, lon: -1.5197 };

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { fillFields, pressButton, renderAsAdmin } from "@test/admin-console";
+import { fillFields, renderAsAdmin } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { standInServer } from "@test/stand-in-server";
 
 const WARN_LABEL = "“Warning” threshold";
@@ -52,6 +53,20 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(standInServer.getRequests("PATCH /admin/params")).toEqual([]);
+});
+
+test.each([
+  [WARN_LABEL, "3", "1"],
+  ["South latitude", "12.6", "12.2"],
+])("clears the order error when %s is corrected", async (label, invalidText, validText) => {
+  await renderAsAdmin("/admin/params");
+  await fillFields({ [label]: invalidText });
+  await pressButton("Save");
+  await screen.findByRole("alert");
+
+  await fillFields({ [label]: validText });
+
+  await waitFor(() => expect(screen.queryByRole("alert")).not.toBeOnTheScreen());
 });
 
 test("shows how many ATMs the refused bounds exclude", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressButton, renderAsAdmin } from "@test/admin-console";
+import { fillFields, renderAsAdmin } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { standInServer } from "@test/stand-in-server";
 
 const LOCATION = { lat: 12.3714, lon: -1.5197, note: "Face au marché" };

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillFields, pressButton, selectBank } from "@test/admin-console";
+import { fillFields, selectBank } from "@test/admin-console";
 import { deviceState, GRAND_MARCHE } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 

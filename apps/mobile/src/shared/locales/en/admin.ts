@@ -39,6 +39,7 @@ export const admin: typeof french = {
       active: "Probable duplicate: “{{name}}”, of the same bank, is {{meters}} m away.",
       retired: "Probable duplicate: “{{name}}”, retired, is {{meters}} m away. You can restore it.",
     },
+    checkPosition: "Check the coordinates.",
     saveDuplicate: "Save despite the duplicate",
     saved: "ATM saved: {{name}}",
     photoFailed: "The ATM is saved, but not its photo. {{reason}}",

@@ -38,6 +38,7 @@ export const admin = {
       retired:
         "Doublon probable : « {{name}} », retiré, est à {{meters}} m. Vous pouvez le rétablir.",
     },
+    checkPosition: "Vérifiez la latitude et la longitude.",
     saveDuplicate: "Enregistrer malgré le doublon",
     saved: "GAB enregistré : {{name}}",
     photoFailed: "Le GAB est enregistré, mais pas sa photo. {{reason}}",
