@@ -23,7 +23,9 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const { API_URL, GOOGLE_MAPS_API_KEY, BUILD_NUMBER = "1" } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? "1";
 
 function checkReleaseEnvironment(): void {
   if (!API_URL?.startsWith("https://")) {

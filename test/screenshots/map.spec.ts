@@ -90,3 +90,9 @@ captureState("point-picker", {
   allVariants: true,
   steps: ({ page, t }) => page.getByRole("button", { name: t.map.position.pick }).click(),
 });
+
+captureState("position-field", {
+  path: "/admin/atms/new",
+  role: "admin",
+  steps: ({ page, t }) => page.getByLabel(t.map.position.lat).fill("12.3714, -1.5197"),
+});

@@ -1,11 +1,9 @@
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
 
 import { useParams } from "@/features/atms/lib/use-atm-data";
 import { Button } from "@/shared/components/ui/button";
-import { IconButton } from "@/shared/components/ui/icon-button";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { Screen } from "@/shared/components/ui/screen";
 import { Typography } from "@/shared/components/ui/typography";
@@ -15,6 +13,7 @@ import { isInsideBounds, type Position } from "@/shared/lib/geo";
 import { FLOATING_SHADOW } from "@/shared/lib/theme/tokens";
 
 import { CenterPin } from "./center-pin";
+import { PrecisePositionButton } from "./precise-position-button";
 import { CITY_CAMERA, STREET_ZOOM } from "../lib/camera";
 import { useCityPosition } from "../lib/use-city-position";
 import { usePrecisePosition } from "../lib/use-precise-position";
@@ -38,9 +37,9 @@ export function PointPicker({ initialPosition, onConfirm, onClose }: PointPicker
   const userPosition = useCityPosition();
   const [camera, setCamera] = useState(() => createCamera(initialPosition ?? userPosition));
   const [position, setPosition] = useState(camera.center);
-  const locator = usePrecisePosition((center) => setCamera(createCamera(center)));
+  const positionRequest = usePrecisePosition((center) => setCamera(createCamera(center)));
   const isOutsideCity = bounds !== undefined && !isInsideBounds(position, bounds);
-  const errorMessage = isOutsideCity ? t("errors.api.outside_city") : locator.errorMessage;
+  const errorMessage = isOutsideCity ? t("errors.api.outside_city") : positionRequest.errorMessage;
 
   return (
     <Modal
@@ -64,7 +63,7 @@ export function PointPicker({ initialPosition, onConfirm, onClose }: PointPicker
           camera={camera}
           userPosition={userPosition}
           onCameraChange={({ center }) => setPosition(center)}
-          onGesture={locator.cancelRequest}
+          onGesture={positionRequest.cancelRequest}
         />
         <CenterPin kind="POINT" />
         <View
@@ -81,13 +80,7 @@ export function PointPicker({ initialPosition, onConfirm, onClose }: PointPicker
           )}
         </View>
         <View className="absolute bottom-8 right-4">
-          <IconButton
-            variant="floating"
-            icon={LocateFixed}
-            label={t("map.position.useMine")}
-            isLoading={locator.isLocating}
-            onPress={locator.requestPosition}
-          />
+          <PrecisePositionButton request={positionRequest} />
         </View>
       </Screen>
     </Modal>

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { deviceState, GRAND_MARCHE } from "@test/device";
 import { moveMap } from "@test/map";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -13,10 +14,6 @@ async function renderPositionField(options?: Parameters<typeof renderApp>[1]) {
 
 function getInputValues() {
   return ["Latitude", "Longitude"].map((label) => screen.getByLabelText(label).props.value);
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole("button", { name }));
 }
 
 test("offers a keyboard with a minus and a comma", async () => {

@@ -1,17 +1,16 @@
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 
 import { Icon } from "@/shared/components/ui/icon";
-import { IconButton } from "@/shared/components/ui/icon-button";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { Typography } from "@/shared/components/ui/typography";
 import type { Position } from "@/shared/lib/geo";
 import { FLOATING_SHADOW } from "@/shared/lib/theme/tokens";
 
 import { PointPicker } from "./point-picker";
+import { PrecisePositionButton } from "./precise-position-button";
 import { StaticMap } from "./static-map";
 import { usePrecisePosition } from "../lib/use-precise-position";
 
@@ -24,11 +23,11 @@ type PositionThumbnailProps = {
 export function PositionThumbnail({ position, onChange }: PositionThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const locator = usePrecisePosition(onChange);
+  const positionRequest = usePrecisePosition(onChange);
 
   function openPicker(): void {
     Keyboard.dismiss();
-    locator.cancelRequest();
+    positionRequest.cancelRequest();
     setIsPickerOpen(true);
   }
 
@@ -50,16 +49,10 @@ export function PositionThumbnail({ position, onChange }: PositionThumbnailProps
           </View>
         </Pressable>
         <View className="absolute right-3 top-3">
-          <IconButton
-            variant="floating"
-            icon={LocateFixed}
-            label={t("map.position.useMine")}
-            isLoading={locator.isLocating}
-            onPress={locator.requestPosition}
-          />
+          <PrecisePositionButton request={positionRequest} />
         </View>
       </View>
-      <InlineError message={locator.errorMessage} />
+      <InlineError message={positionRequest.errorMessage} />
       {isPickerOpen && (
         <PointPicker
           initialPosition={position}

@@ -43,7 +43,7 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
             <Typography variant="chip" weight="regular" color="muted" isTabular>
               {joinDetails([t(`atms.state.${atm.state}`), formatDistance(distanceMeters)])}
             </Typography>
-            <EvidenceLine atm={atm} />
+            <EvidenceLine atm={atm} variant="chip" />
           </View>
         </Pressable>
         <IconButton

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { GRAND_MARCHE, setPosition } from "@test/device";
 import { moveMap } from "@test/map";
 import { onCameraMove } from "@test/mocks/react-native-maps";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -63,7 +64,7 @@ test("returns to the user on request", async () => {
   await renderCenteredMap();
   moveMap(TAMPOUY_CAMERA);
 
-  await userEvent.press(screen.getByRole("button", { name: "Centre on my position" }));
+  await pressButton("Centre on my position");
 
   expect(onCameraMove.mock.calls).toEqual([[USER]]);
 });
@@ -74,7 +75,7 @@ test.each(["Centre on my position", "Enable location"])(
     await renderApp("/", { position: GRAND_MARCHE, locationAccess: "undetermined" });
     moveMap(TAMPOUY_CAMERA);
 
-    await userEvent.press(await screen.findByRole("button", { name }));
+    await pressButton(name);
 
     await waitFor(() => expect(onCameraMove.mock.calls).toEqual([[USER]]));
   },
@@ -84,7 +85,7 @@ test("returns to the city on the request of a user outside it", async () => {
   await renderApp("/", { position: BOBO_DIOULASSO });
   moveMap(TAMPOUY_CAMERA);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Centre on Ouagadougou" }));
+  await pressButton("Centre on Ouagadougou");
 
   expect(onCameraMove.mock.calls).toEqual([[OUAGADOUGOU]]);
 });

@@ -5,7 +5,7 @@ import { getAdapters } from "@/shared/lib/adapters";
 import type { Position } from "@/shared/lib/geo";
 import { requestLocationAccess, useLocation } from "@/shared/lib/location";
 
-type PrecisePositionRequest = {
+export type PrecisePositionRequest = {
   requestPosition: () => void;
   /** Clears the error, and ignores a fix that is still on its way. */
   cancelRequest: () => void;
