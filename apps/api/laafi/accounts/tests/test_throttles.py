@@ -49,6 +49,13 @@ def test_one_address_is_limited_to_60_logins_a_minute():
     assert statuses == [401] * 60 + [429]
 
 
+def test_throttled_address_consumes_no_attempt_of_an_email(admin):
+    for index in range(80):
+        post_login(f"user{index}@example.org" if index < 60 else admin.email, "wrong")
+
+    assert post_login(admin.email, REMOTE_ADDR="192.0.2.1").status_code == 200
+
+
 @pytest.mark.parametrize("has_account", [True, False])
 def test_one_email_is_limited_to_5_reset_requests_an_hour(admin, has_account):
     email = admin.email if has_account else "unknown@example.org"

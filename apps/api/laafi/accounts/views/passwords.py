@@ -12,9 +12,9 @@ from laafi.accounts.serializers import (
     SessionSerializer,
 )
 from laafi.accounts.services import change_password, enqueue_password_link
+from laafi.accounts.views.base import SequentiallyThrottledView
 from laafi.core.errors import ErrorCode
 from laafi.core.openapi import describe_errors
-from laafi.core.views import PublicAPIView
 
 
 class PasswordChangeView(APIView):
@@ -35,7 +35,7 @@ class PasswordChangeView(APIView):
         return Response(SessionSerializer(issue_token(user=user)).data)
 
 
-class PasswordResetView(PublicAPIView):
+class PasswordResetView(SequentiallyThrottledView):
     throttle_classes = [
         throttles.PasswordResetAddressThrottle,
         throttles.PasswordResetEmailThrottle,

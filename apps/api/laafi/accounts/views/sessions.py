@@ -8,12 +8,12 @@ from laafi.accounts.permissions import IsStaff, get_staff_user
 from laafi.accounts.serializers import AccountSerializer, LoginSerializer, SessionSerializer
 from laafi.accounts.services import sign_in, update_preferences
 from laafi.accounts.throttles import LoginAddressThrottle, LoginEmailThrottle
+from laafi.accounts.views.base import SequentiallyThrottledView
 from laafi.core.errors import ErrorCode
 from laafi.core.openapi import describe_errors
-from laafi.core.views import PublicAPIView
 
 
-class LoginView(PublicAPIView):
+class LoginView(SequentiallyThrottledView):
     throttle_classes = [LoginAddressThrottle, LoginEmailThrottle]
 
     @extend_schema(
