@@ -2,7 +2,7 @@ import type { operatorAccounts as french } from "../fr/operator-accounts";
 
 export const operatorAccounts: typeof french = {
   title: "Operators",
-  search: "E-mail address or bank",
+  search: "E-mail or bank",
   empty: "No operators yet. Add one so that their bank can mark its repairs.",
   noMatch: "No operator matches this search.",
   status: { active: "Active", invited: "Invited", deactivated: "Deactivated" },

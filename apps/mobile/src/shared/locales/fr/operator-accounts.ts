@@ -1,6 +1,6 @@
 export const operatorAccounts = {
   title: "Opérateurs",
-  search: "Adresse e-mail ou banque",
+  search: "E-mail ou banque",
   empty:
     "Aucun opérateur pour l’instant. Ajoutez-en un pour que sa banque indique ses réparations.",
   noMatch: "Aucun opérateur ne correspond à cette recherche.",
