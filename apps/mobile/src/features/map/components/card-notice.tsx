@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/shared/components/ui/button";
 import { IconTile } from "@/shared/components/ui/icon-tile";
@@ -17,16 +17,13 @@ type CardNoticeProps = {
 /** Says why the card has no recommendation, and what to do next. */
 export function CardNotice({ icon, tone = "muted", message, action }: CardNoticeProps): ReactNode {
   return (
-    <View className="shrink gap-2 px-4 pb-3 pt-4">
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="flex-row items-center gap-3"
-      >
+    <View className="gap-2 px-4 pb-3 pt-4">
+      <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
         <Typography aria-live="polite" variant="button" className="flex-1">
           {message}
         </Typography>
-      </ScrollView>
+      </View>
       <Button isCompact variant={tone === "primary" ? "primary" : "soft"} {...action} />
     </View>
   );

@@ -27,7 +27,8 @@ export function MapHeader(): ReactNode {
           style={FLOATING_SHADOW}
         >
           <Logo size={30} />
-          <Typography variant="button" weight="bold" className="shrink-0">
+          {/* A logotype keeps its size, so that large text does not truncate it. */}
+          <Typography maxFontSizeMultiplier={1} variant="button" weight="bold" className="shrink-0">
             {t("map.appName")}
           </Typography>
           <Typography
@@ -35,6 +36,7 @@ export function MapHeader(): ReactNode {
             weight="regular"
             color="muted"
             numberOfLines={1}
+            maxFontSizeMultiplier={1}
             className="shrink pt-0.5"
           >
             {t("map.city")}

@@ -9,6 +9,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 
 import { useAtmList, useIsOutsideCity, useParams } from "@/features/atms/lib/use-atm-data";
 import {
@@ -121,7 +122,9 @@ function CardContent({ onLocate }: RecommendationCardProps): ReactNode {
 export function RecommendationCard(props: RecommendationCardProps): ReactNode {
   return (
     <Card className="shrink" style={FLOATING_SHADOW}>
-      <CardContent {...props} />
+      <ScrollView alwaysBounceVertical={false} className="rounded-xl">
+        <CardContent {...props} />
+      </ScrollView>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { BankAvatar } from "@/features/atms/components/bank-avatar";
 import { EvidenceLine } from "@/features/atms/components/evidence-line";
@@ -23,7 +23,7 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
   const now = useServerNow();
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-4">
+    <View className="gap-2 p-4">
       <Typography role="heading" variant="tab" color="muted">
         {isStale
           ? t("map.card.recommendedAt", { time: formatCalendarTime(dataUpdatedAt, now) })
@@ -53,6 +53,6 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
           onPress={() => openInMapsApp(atm)}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
