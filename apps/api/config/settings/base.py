@@ -60,6 +60,8 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
     database["OPTIONS"] = {
         "connect_timeout": 3,
+        # Values travel apart from the SQL text, which also keeps them out of the PostgreSQL log.
+        "server_side_binding": True,
         # A short reconnect_timeout restarts the pool's backoff, so recovery follows the database's.
         "pool": {
             "min_size": 1,

@@ -37,10 +37,13 @@ class RequestLimitMiddleware:
         except ApiError as error:
             await _send_error(send, error)
             return
-        if messages is not None:
-            # A cancelled Django handler never returns its connection to the pool. The shield stops
-            # Daphne's cancellation, and the queue holds no http.disconnect for Django to act on.
-            await asyncio.shield(self._run_application(scope, messages.get, send))
+        if messages is None:
+            return
+        # Daphne cancels this task after a disconnect, which drops a request that is still queued.
+        await self._semaphore.acquire()
+        # A cancelled Django handler never returns its connection to the pool. The shield stops the
+        # cancellation, and `messages` holds no http.disconnect for Django to act on.
+        await asyncio.shield(self._run_and_release(scope, messages.get, send))
 
     def _get_body_limit(self, path: str) -> int:
         for pattern, limit in self._route_body_limits.items():
@@ -48,9 +51,11 @@ class RequestLimitMiddleware:
                 return limit
         return self._default_body_limit
 
-    async def _run_application(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async with self._semaphore:
+    async def _run_and_release(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
             await self._application(scope, receive, send)
+        finally:
+            self._semaphore.release()
 
 
 async def _buffer_body(receive: Receive, limit: int) -> asyncio.Queue[Message] | None:

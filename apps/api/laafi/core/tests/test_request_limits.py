@@ -113,3 +113,14 @@ async def test_cancelled_request_runs_to_completion(start_request, application):
     await run_pending_tasks()
 
     assert application.finished_paths == ["/slow"]
+
+
+async def test_request_cancelled_while_queued_never_starts(start_request, application):
+    await start_request("/slow")
+    queued_task = await start_request("/reports")
+
+    queued_task.cancel()
+    application.resume.set()
+    await start_request("/atms")
+
+    assert application.started_paths == ["/slow", "/atms"]
