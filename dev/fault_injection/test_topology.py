@@ -1,5 +1,5 @@
 from dataclasses import replace
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -74,3 +74,13 @@ def test_logs_of_an_outage_hold_no_token_device_id_or_comment(
     private_values = [link_token, session_token, COMMENT, *traffic.acknowledged_device_ids]
     assert "GET /password 5" in logs
     assert [value for value in private_values if value in logs] == []
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "megabyte_count"),
+    [("POST", "/admin/import/candidates", 5), ("PUT", f"/atms/{UUID(int=1)}/photo", 10)],
+)
+def test_upload_of_the_maximum_size_reaches_its_view(client, method, path, megabyte_count):
+    response = client.send_request(method, path, bytes(megabyte_count * 1024 * 1024 + 1024))
+
+    assert response.parse_json()["code"] == "not_authenticated"

@@ -3,7 +3,7 @@ import re
 
 REDACTIONS = [
     # PostgreSQL quotes the offending row, which can hold a comment, from DETAIL onward.
-    (re.compile(r"^DETAIL: .*?(?=\n\nThe above exception|\Z)", re.M | re.S), "DETAIL: [redacted]"),
+    (re.compile(r"DETAIL: .*?(?=\n\nThe above exception|\Z)", re.S), "DETAIL: [redacted]"),
     # Device ids cannot be distinguished from other UUIDs.
     (re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.I), "[uuid]"),
     # Session tokens and the tokens of password links.

@@ -27,7 +27,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("number", models.PositiveBigIntegerField(default=0)),
-                ("changed_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("generation", models.UUIDField(default=uuid.uuid4)),
             ],
             options={
                 "abstract": False,
@@ -58,6 +58,7 @@ class Migration(migrations.Migration):
                 ("active", models.BooleanField(default=True)),
                 ("last_reset_at", models.DateTimeField(null=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("revision_number", models.PositiveBigIntegerField(db_default=0, default=0)),
                 (
                     "bank",
                     models.ForeignKey(

@@ -218,7 +218,9 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["started_at"], name="transition_started"),
                     models.Index(
-                        fields=["atm", "-started_at", "-id"], name="transition_atm_newest"
+                        fields=["atm", "-started_at", "-id"],
+                        include=("state",),
+                        name="transition_atm_newest",
                     ),
                 ],
                 "constraints": [
