@@ -4,7 +4,8 @@ import { captureState } from "./harness";
 
 const CONSOLE = { path: "/operator", role: "operator" } as const;
 const EMPTY_PAGE = { json: { next_cursor: null, results: [] } };
-const LONG_NAME = "Agence principale de l’avenue du Président Aboubacar Sangoulé Lamizana, hall est";
+const LONG_NAME =
+  "Agence principale de l’avenue du Président Aboubacar Sangoulé Lamizana, hall est";
 
 async function openWorstAtm(page: Page, errorLabel: string) {
   await page.getByRole("button", { name: errorLabel }).first().click();
@@ -26,10 +27,14 @@ captureState("console-long-name", {
   ...CONSOLE,
   allVariants: true,
   seed: async (api) => {
-    const { bank_id } = await api.findStaff("operator");
+    const { email } = await api.findStaff("operator");
+    const { bank_id } = await api.issueSession(email);
     await api.createAtm({ bank_id: bank_id ?? undefined, name: LONG_NAME, faultCount: 2 });
   },
-  steps: ({ page }) => page.getByRole("searchbox").fill("lamizana"),
+  steps: async ({ page }) => {
+    await page.getByRole("searchbox").fill("lamizana");
+    await page.getByText(LONG_NAME).waitFor();
+  },
 });
 
 captureState("console-no-match", {

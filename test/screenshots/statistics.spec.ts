@@ -36,5 +36,6 @@ captureState("first-day", {
 
 captureState("empty", {
   role: "admin",
-  path: async (api) => `/statistics?bankId=${(await api.createBank({ name: "Banque du Nord" })).id}`,
+  path: async (api) =>
+    `/statistics?bankId=${(await api.createBank({ name: "Banque du Nord" })).id}`,
 });

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from django.db.models import Exists, OuterRef, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce
 
@@ -7,31 +10,30 @@ from laafi.reports.models import StatusTransition
 from laafi.rules.choices import AtmState
 
 
-def list_unsent_outages(*, cursor: AlertCursor, until_id: int) -> QuerySet[StatusTransition]:
-    return _list_outage_starts(until_id).filter(
-        id__gt=cursor.last_transition_id,
-        started_at__gte=cursor.operator.created_at,
-        atm__bank=cursor.operator.profile.bank,
+def list_outage_starts(
+    *,
+    bank_id: UUID | OuterRef | None,
+    since: datetime | OuterRef,
+    after_id: int | OuterRef,
+    until_id: int,
+) -> QuerySet[StatusTransition]:
+    """Return the transitions by which an active ATM entered ERROR from another state."""
+    earlier = list_newest_transitions("atm").filter(id__lt=OuterRef("id"))
+    return (
+        StatusTransition.objects.filter(atm__bank=bank_id, atm__active=True, state=AtmState.ERROR)
+        .filter(started_at__gte=since, id__gt=after_id, id__lte=until_id)
+        .alias(previous_state=Coalesce(Subquery(earlier.values("state")[:1]), Value(AtmState.OK)))
+        .exclude(previous_state=AtmState.ERROR)
     )
 
 
 def list_cursors_with_unsent_outages(*, until_id: int) -> QuerySet[AlertCursor]:
-    unsent_outages = _list_outage_starts(until_id).filter(
-        id__gt=OuterRef("last_transition_id"),
-        started_at__gte=OuterRef("operator__created_at"),
-        atm__bank=OuterRef("operator__profile__bank"),
+    unsent_outages = list_outage_starts(
+        bank_id=OuterRef("operator__profile__bank"),
+        since=OuterRef("operator__created_at"),
+        after_id=OuterRef("last_transition_id"),
+        until_id=until_id,
     )
     return AlertCursor.objects.filter(
         Exists(unsent_outages), operator__is_active=True, operator__outage_alerts_enabled=True
-    )
-
-
-def _list_outage_starts(until_id: int) -> QuerySet[StatusTransition]:
-    """Return the transitions by which an active ATM entered ERROR from another state."""
-    earlier = list_newest_transitions("atm").filter(id__lt=OuterRef("id"))
-    previous_state = Coalesce(Subquery(earlier.values("state")[:1]), Value(AtmState.OK))
-    return (
-        StatusTransition.objects.filter(id__lte=until_id, state=AtmState.ERROR, atm__active=True)
-        .alias(previous_state=previous_state)
-        .exclude(previous_state=AtmState.ERROR)
     )

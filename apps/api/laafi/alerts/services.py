@@ -11,7 +11,7 @@ from laafi.accounts.mail import send_localized_mail
 from laafi.accounts.models import Role, User
 from laafi.alerts.digest import build_digest
 from laafi.alerts.models import AlertCursor
-from laafi.alerts.selectors import list_cursors_with_unsent_outages, list_unsent_outages
+from laafi.alerts.selectors import list_cursors_with_unsent_outages, list_outage_starts
 from laafi.reports.models import StatusTransition
 
 logger = logging.getLogger(__name__)
@@ -58,7 +58,12 @@ def _send_digest(operator_id: UUID, until_id: int) -> None:
     if cursor is None:
         return
     now = timezone.now()
-    outages = list_unsent_outages(cursor=cursor, until_id=until_id)
+    outages = list_outage_starts(
+        bank_id=cursor.operator.profile.bank_id,
+        since=cursor.operator.created_at,
+        after_id=cursor.last_transition_id,
+        until_id=until_id,
+    )
     entries = build_digest(outages=outages, language=cursor.operator.language, now=now)
     send_localized_mail(
         user=cursor.operator, template_name="alerts/outage_digest", context={"entries": entries}

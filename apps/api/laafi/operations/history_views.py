@@ -1,6 +1,8 @@
 from typing import TypeVar
 
 from django.db.models import QuerySet
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 
@@ -20,6 +22,7 @@ from laafi.reports.models import Intervention, Report
 Entry = TypeVar("Entry", Report, Intervention)
 
 
+@method_decorator(gzip_page, name="dispatch")
 class HistoryView(ListAPIView[Entry]):
     permission_classes = [CanManageBank]
     pagination_class = NewestFirstPagination

@@ -44,13 +44,13 @@ export const OperatorAtmRow = memo(function OperatorAtmRow({
           <AtmStatusLines atm={atm} />
         </View>
       </Pressable>
-        <Button
-          isCompact
-          variant={atm.state === "OK" ? "soft" : "primary"}
-          label={t("operator.servicing.action")}
-          accessibilityLabel={t("operator.servicing.actionFor", { name: atm.name })}
-          onPress={() => onMarkServiced(atm)}
-        />
+      <Button
+        isCompact
+        variant={atm.state === "OK" ? "soft" : "primary"}
+        label={t("operator.servicing.action")}
+        accessibilityLabel={t("operator.servicing.actionFor", { name: atm.name })}
+        onPress={() => onMarkServiced(atm)}
+      />
     </View>
   );
 });

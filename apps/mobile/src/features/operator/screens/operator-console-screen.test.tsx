@@ -17,9 +17,9 @@ test("lists ATMs worst first, and the longest outage first", async () => {
   standInServer.addAtm({ name: "GAB École" });
   standInServer.addAtm({ name: "GAB Tampouy", faultCount: 1 });
   standInServer.addAtm({ name: "GAB Pissy", faultCount: 2 });
-  const longest = standInServer.addAtm({ name: "GAB Wemtenga", faultCount: 2 });
+  const longest = standInServer.addAtm({ name: "GAB Wemtenga" });
   standInServer.addReport({ atm_id: longest.id, minutesAgo: 60 });
-  standInServer.reports.reverse();
+  standInServer.addReport({ atm_id: longest.id, minutesAgo: 50 });
 
   await openConsole();
 
@@ -115,7 +115,10 @@ describe("bank selection", () => {
   async function openEcobankAsAdmin() {
     const ecobank = standInServer.addBank({ name: "Ecobank" });
     standInServer.addAtm({ name: "GAB Pissy", bank_id: ecobank.id });
-    standInServer.addAtm({ name: "GAB Zogona", bank_id: standInServer.addBank({ name: "Coris" }).id });
+    standInServer.addAtm({
+      name: "GAB Zogona",
+      bank_id: standInServer.addBank({ name: "Coris" }).id,
+    });
     await renderApp(`/operator?bankId=${ecobank.id}`, { signedInAs: standInServer.addAdmin() });
     await screen.findByText("GAB Pissy");
   }
