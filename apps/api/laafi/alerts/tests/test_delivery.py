@@ -1,4 +1,3 @@
-import socket
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -24,10 +23,9 @@ class RecordingHandler:
 
 
 @pytest.fixture
-def start_smtp_server(settings, request):
+def start_smtp_server(settings, request, unused_tcp_port):
     """Point Django at a closed port. The result opens it and returns the list of recipients."""
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        settings.EMAIL_HOST, settings.EMAIL_PORT = probe.getsockname()
+    settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", unused_tcp_port
     settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
 
     def start():

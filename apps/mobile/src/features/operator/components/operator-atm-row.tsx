@@ -37,9 +37,7 @@ export const OperatorAtmRow = memo(function OperatorAtmRow({
       >
         <StateGlyph state={atm.state} size={28} />
         <View className="flex-1 gap-0.5">
-          <Typography weight="semibold" numberOfLines={3}>
-            {atm.name}
-          </Typography>
+          <Typography weight="semibold">{atm.name}</Typography>
           {bankName ? <Typography variant="meta">{bankName}</Typography> : null}
           <AtmStatusLines atm={atm} />
         </View>

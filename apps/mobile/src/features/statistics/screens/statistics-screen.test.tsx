@@ -56,9 +56,11 @@ test("a period without servicing has no median", async () => {
 });
 
 test("a bank without ATMs shows the empty state", async () => {
-  await openStatistics({ atm_count: 0, availability: null });
+  standInServer.respondWith(ROUTE, { ...STATISTICS, atm_count: 0, availability: null });
 
-  expect(screen.getByText("No cash machines registered yet.")).toBeVisible();
+  await renderApp("/statistics", { signedInAs: standInServer.addOperator() });
+
+  expect(await screen.findByText("No cash machines registered yet.")).toBeVisible();
 });
 
 test("the 30-day tab requests 30 days", async () => {
