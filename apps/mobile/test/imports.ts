@@ -1,7 +1,8 @@
 import type { CandidateReview, ImportCandidate } from "@laafi/api-types";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { pressButton } from "./press-button";
 import { renderApp } from "./render-app";
 import { standInServer } from "./stand-in-server";
 
@@ -47,10 +48,6 @@ export async function renderImportScreen(candidates = [createCandidate()]): Prom
   await renderApp("/account", { signedInAs: standInServer.addAdmin() });
   router.push("/admin/import");
   await screen.findByRole("radio", { name: /^All/ });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 /** Confirms the import of the selection, and returns the request's body. */

@@ -2,13 +2,8 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
 import { deviceState } from "@test/device";
-import {
-  confirmImport,
-  createCandidate,
-  pressButton,
-  renderImportScreen,
-  WITHOUT_BANK,
-} from "@test/imports";
+import { confirmImport, createCandidate, renderImportScreen, WITHOUT_BANK } from "@test/imports";
+import { pressButton } from "@test/press-button";
 import { standInServer } from "@test/stand-in-server";
 
 const UPLOAD_ROUTE = "POST /admin/import/candidates";

@@ -1,13 +1,8 @@
 import type { ImportCandidate } from "@laafi/api-types";
 import { screen, userEvent } from "@testing-library/react-native";
 
-import {
-  confirmImport,
-  createCandidate,
-  pressButton,
-  renderImportScreen,
-  WITHOUT_BANK,
-} from "@test/imports";
+import { confirmImport, createCandidate, renderImportScreen, WITHOUT_BANK } from "@test/imports";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 

@@ -2,15 +2,12 @@ import { screen, userEvent } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 
 import { deviceState, setOnline } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
 const UPLOAD_ROUTE = "PUT /atms/{id}/photo";
 const PHOTO = { uri: "file:///photo.jpg", width: 80, height: 40 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 function setCameraPermission(granted: boolean) {
   const status = granted
