@@ -122,7 +122,7 @@ function CardContent({ onLocate }: RecommendationCardProps): ReactNode {
 export function RecommendationCard(props: RecommendationCardProps): ReactNode {
   return (
     <Card className="shrink" style={FLOATING_SHADOW}>
-      <ScrollView alwaysBounceVertical={false} className="rounded-xl">
+      <ScrollView alwaysBounceVertical={false} className="grow-0 rounded-xl">
         <CardContent {...props} />
       </ScrollView>
     </Card>
