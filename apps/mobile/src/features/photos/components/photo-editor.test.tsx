@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 
 import { deviceState, setOnline } from "@test/device";
