@@ -2,8 +2,6 @@ from django.contrib.auth.forms import SetPasswordForm
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils import translation
-from django.views.decorators.clickjacking import xframe_options_deny
-from django.views.decorators.csrf import csrf_protect
 from django.views.decorators.debug import sensitive_post_parameters
 
 from laafi.accounts.models import Language
@@ -12,8 +10,6 @@ from laafi.accounts.services import change_password
 
 
 @sensitive_post_parameters()
-@xframe_options_deny
-@csrf_protect
 def render_password_page(request: HttpRequest) -> HttpResponse:
     """The page that an invitation or reset link opens. Only a valid POST consumes the link."""
     language = Language.ENGLISH if request.GET.get("lang") == Language.ENGLISH else Language.FRENCH
