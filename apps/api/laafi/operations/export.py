@@ -6,7 +6,7 @@ import re
 from datetime import datetime
 from functools import cache
 
-from django.db.models import QuerySet
+from django.db.models import CharField, Func, QuerySet, Value
 
 from laafi.accounts.models import Language
 from laafi.atms.models import Atm
@@ -24,6 +24,10 @@ KIND_LABELS: dict[str, dict[str, str]] = {
 }
 # A spreadsheet that expects another separator starts a cell after each comma, tab or line break.
 FORMULA_START = re.compile(r'(?:^|(?<=[,\t\r\n]))(?="*[=+\-@])')
+# PostgreSQL formats a timestamp faster than Django decodes it.
+CREATED_AT_TEXT = Func(
+    "created_at", Value("YYYY-MM-DD HH24:MI:SS"), function="to_char", output_field=CharField()
+)
 
 
 def render_reports_csv(*, atms: QuerySet[Atm], created_since: datetime, language: str) -> bytes:
@@ -32,7 +36,7 @@ def render_reports_csv(*, atms: QuerySet[Atm], created_since: datetime, language
         .filter(created_at__gte=created_since)
         .order_by("-created_at")
         .values_list(
-            "created_at", "atm__name", "atm__note", "kind", "fault_reason", "visible_comment"
+            CREATED_AT_TEXT, "atm__name", "atm__note", "kind", "fault_reason", "visible_comment"
         )
     )
     escape_atm_text = cache(_escape_formulas)
@@ -41,7 +45,7 @@ def render_reports_csv(*, atms: QuerySet[Atm], created_since: datetime, language
     writer.writerow(HEADERS[language])
     writer.writerows(
         (
-            f"{created_at:%Y-%m-%d %H:%M:%S}",
+            created_at,
             escape_atm_text(atm_name),
             escape_atm_text(note),
             KIND_LABELS[language][kind],
