@@ -5,11 +5,12 @@ from unittest.mock import patch
 import pytest
 
 from laafi.atms.models import Atm
+from laafi.atms.selectors import get_list_revision
 from laafi.atms.tests.factories import AtmFactory
 from laafi.reports.atm_list import atm_list_cache
 from laafi.reports.serializers import AtmListSerializer
 from laafi.reports.statuses import get_statuses
-from laafi.reports.tests.api_calls import post_report
+from laafi.reports.tests.api_calls import collect_concurrent_status_codes, post_report
 from laafi.reports.tests.factories import ReportFactory
 from laafi.rules.scoring import compute_status
 
@@ -131,3 +132,14 @@ def test_report_recomputes_only_its_own_atm(device_client, atm):
         device_client.get("/atms")
 
     assert spy.call_count == 1
+
+
+def test_concurrent_reports_each_increment_the_revision(transactional_db, create_device_client):
+    atms = AtmFactory.create_batch(20)
+    first_number = get_list_revision().number
+
+    collect_concurrent_status_codes(
+        lambda: post_report(create_device_client(), atms.pop()), request_count=20
+    )
+
+    assert get_list_revision().number == first_number + 20
