@@ -11,17 +11,15 @@ import { showSuccessToast } from "@/shared/lib/toast";
 import { updateAtm } from "../services/atms";
 
 const ACTION_ICONS = { retire: Archive, restore: ArchiveRestore };
-type Action = keyof typeof ACTION_ICONS;
 
 /** Retires an active ATM or restores a retired one, after a confirmation. */
 export function RetirementButton({ atm }: { atm: AdminAtm }): ReactNode {
   const { t } = useTranslation();
-  // Stored, so that a refetch after a lost response cannot invert the open sheet's action.
-  const [pendingAction, setPendingAction] = useState<Action | null>(null);
-  const availableAction = atm.active ? "retire" : "restore";
+  const [isConfirming, setIsConfirming] = useState(false);
+  const action = atm.active ? "retire" : "restore";
 
-  async function applyAction(action: Action): Promise<void> {
-    await updateAtm(atm.id, { active: action === "restore" });
+  async function applyAction(): Promise<void> {
+    await updateAtm(atm.id, { active: !atm.active });
     showSuccessToast(t(`admin.${action}.done`, { name: atm.name }));
   }
 
@@ -29,20 +27,20 @@ export function RetirementButton({ atm }: { atm: AdminAtm }): ReactNode {
     <>
       <Button
         variant={atm.active ? "destructive" : "soft"}
-        icon={ACTION_ICONS[availableAction]}
-        label={t(`admin.${availableAction}.action`)}
-        onPress={() => setPendingAction(availableAction)}
+        icon={ACTION_ICONS[action]}
+        label={t(`admin.${action}.action`)}
+        onPress={() => setIsConfirming(true)}
       />
-      {pendingAction && (
+      {isConfirming && (
         <ConfirmSheet
-          icon={ACTION_ICONS[pendingAction]}
-          title={t(`admin.${pendingAction}.title`)}
+          icon={ACTION_ICONS[action]}
+          title={t(`admin.${action}.title`)}
           subtitle={atm.name}
-          message={t(`admin.${pendingAction}.message`)}
-          confirmLabel={t(`admin.${pendingAction}.confirm`)}
-          isDestructive={pendingAction === "retire"}
-          onConfirm={() => applyAction(pendingAction)}
-          onClose={() => setPendingAction(null)}
+          message={t(`admin.${action}.message`)}
+          confirmLabel={t(`admin.${action}.confirm`)}
+          isDestructive={atm.active}
+          onConfirm={applyAction}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -31,10 +31,13 @@ export function EditAtmScreen(): ReactNode {
             saveAtm={updateAtm}
             aboveFields={
               !atm.active && (
-                <Banner icon={EyeOff} tone="muted" message={t("admin.atmForm.retiredNotice")} />
+                <>
+                  <Banner icon={EyeOff} tone="muted" message={t("admin.atmForm.retiredNotice")} />
+                  <RetirementButton atm={atm} />
+                </>
               )
             }
-            belowFields={<RetirementButton atm={atm} />}
+            belowFields={atm.active && <RetirementButton atm={atm} />}
           />
         );
       }}
