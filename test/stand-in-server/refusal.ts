@@ -20,7 +20,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   service_unavailable: 503,
 };
 
-/** Thrown by a handler or a canned response to answer with the API's Error body. */
+/** Thrown by a handler to answer with the API's Error body. */
 export class Refusal extends Error {
   readonly status: number;
   readonly body: ErrorBody;

@@ -4,9 +4,8 @@ import { SECOND_MS } from "@/shared/lib/time";
 
 import { StandInServer } from "../../../test/stand-in-server/server";
 
-export { Refusal } from "../../../test/stand-in-server/refusal";
 export { STAFF_PASSWORD } from "../../../test/stand-in-server/store";
-export type { StoredAtm, StoredStaff } from "../../../test/stand-in-server/store";
+export type { StoredStaff } from "../../../test/stand-in-server/store";
 
 // Long enough for concurrent requests to complete, so that only the forced one times out.
 const FAST_FORWARD_DELAY_MS = 150;
