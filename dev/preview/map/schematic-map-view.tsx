@@ -12,7 +12,7 @@ import { sortByKey } from "@/shared/lib/sort";
 import { useTheme } from "@/shared/lib/theme/use-theme";
 
 import { CityDrawing } from "./city-drawing";
-import { getScale, toPoint } from "./projection";
+import { getScale, toPoint, toPosition } from "./projection";
 import { useMapGestures } from "./use-map-gestures";
 import { useSchematicCamera } from "./use-schematic-camera";
 
@@ -23,14 +23,16 @@ function preventPageZoom(element: HTMLElement | null): void {
 
 /** Stands in for react-native-maps with a drawing of the city. It fetches no tiles. */
 export function SchematicMapView(props: MapViewProps): ReactNode {
-  const { pins = [], pinSize = "full", userPosition, padding, onPinPress } = props;
+  const { pins = [], pinSize = "full", userPosition, padding, onPinPress, onPress } = props;
   const { t } = useTranslation();
   const { land } = MAP_COLORS[useTheme().scheme];
   const [camera, changeCamera] = useSchematicCamera(props);
   const centerOffsetY = padding ? (padding.top - padding.bottom) / 2 : 0;
-  const gestureHandlers = useMapGestures(centerOffsetY, changeCamera);
   const scale = getScale(camera.zoom);
   const center = toPoint(camera.center);
+  const gestureHandlers = useMapGestures(centerOffsetY, changeCamera, ({ x, y }) =>
+    onPress?.(toPosition({ x: center.x + x / scale, y: center.y + y / scale })),
+  );
   const translate = `${-center.x * scale}px ${centerOffsetY - center.y * scale}px`;
   const { width, anchorY } = PIN_DIMENSIONS[pinSize];
 

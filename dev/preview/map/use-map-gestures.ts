@@ -14,10 +14,11 @@ function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }
 
-/** Drag, pinch, wheel and double click. `centerOffsetY` is how far padding shifts the centre. */
+/** Drag, pinch, wheel and clicks. `centerOffsetY` is how far padding shifts the centre. */
 export function useMapGestures(
   centerOffsetY: number,
   changeCamera: (change: CameraChange) => void,
+  onTap: (point: Point) => void,
 ): DOMAttributes<HTMLElement> {
   const pointsByPointerId = useRef(new Map<number, Point>());
 
@@ -57,7 +58,12 @@ export function useMapGestures(
   return {
     onPointerDown: (event) => pointsByPointerId.current.set(event.pointerId, getPoint(event)),
     onPointerMove: movePointer,
-    onPointerUp: releasePointer,
+    onPointerUp: (event) => {
+      const isOnPin = event.target instanceof Element && event.target.closest("button") !== null;
+      const isDrag = event.currentTarget.hasPointerCapture(event.pointerId);
+      if (!isOnPin && !isDrag) onTap(getPoint(event));
+      releasePointer(event);
+    },
     onPointerLeave: releasePointer,
     onWheel: (event) => zoomAtPointer(event, -event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL, false),
     onDoubleClick: (event) => zoomAtPointer(event, 1, true),

@@ -11,6 +11,10 @@ export function toLatLng({ lat, lon }: Position): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
+export function fromLatLng({ latitude, longitude }: LatLng): Position {
+  return { lat: latitude, lon: longitude };
+}
+
 /** For Google Maps, which cannot fit a region before its first layout. */
 export function toGoogleCamera({ center, zoom }: Camera): GoogleCamera {
   return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
@@ -28,7 +32,7 @@ export function toRegion({ center, zoom }: Camera, mapWidth: number): Region {
 
 export function fromRegion(region: Region, mapWidth: number): Camera {
   return {
-    center: { lat: region.latitude, lon: region.longitude },
+    center: fromLatLng(region),
     zoom: getZoom(mapWidth / region.longitudeDelta),
   };
 }

@@ -8,7 +8,7 @@ import { sortByKey } from "@/shared/lib/sort";
 import { useTheme } from "@/shared/lib/theme/use-theme";
 
 import { GOOGLE_MAP_STYLES } from "./google-map-styles";
-import { fromRegion, toGoogleCamera, toRegion } from "./native-camera";
+import { fromLatLng, fromRegion, toGoogleCamera, toRegion } from "./native-camera";
 import { PinMarker } from "./pin-marker";
 
 const IS_GOOGLE_MAPS = Platform.OS === "android";
@@ -38,6 +38,7 @@ export function NativeMapView({
   userPosition,
   padding,
   onPinPress,
+  onPress,
   onCameraChange,
   onGesture,
 }: MapViewProps): ReactNode {
@@ -72,6 +73,7 @@ export function NativeMapView({
       userInterfaceStyle={scheme}
       showsUserLocation={Boolean(userPosition)}
       onMapReady={() => setIsReady(true)}
+      onPress={(event) => onPress?.(fromLatLng(event.nativeEvent.coordinate))}
       onRegionChange={(region) => onCameraChange?.(fromRegion(region, width))}
       onRegionChangeComplete={(region) => onCameraChange?.(fromRegion(region, width))}
       // Only Google Maps reports isGesture.

@@ -20,6 +20,8 @@ export type MapViewProps = {
   /** The heights that controls cover. The centre and the provider's logo stay between them. */
   padding?: { top: number; bottom: number };
   onPinPress?: (pinId: string) => void;
+  /** A tap on the map. Apple Maps can also send it for a tap on a pin. */
+  onPress?: (position: Position) => void;
   onCameraChange?: (camera: Camera) => void;
   /** Called when the user pans or zooms, and not when `camera` moves the map. */
   onGesture?: () => void;
