@@ -7,7 +7,7 @@ import { ApiError } from "./api-error";
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
-type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
+export type ApiResult<Data> = { data?: Data; error?: unknown; response: Response };
 export type ApiRequest<Data> = (api: Client<paths>) => Promise<ApiResult<Data>>;
 export type ApiOptions = { timeoutMs?: number; headers?: Record<string, string> };
 
@@ -27,12 +27,21 @@ export async function sendRequest<Data>(
     signal: controller.signal,
     headers,
   });
+  let contentType: string | null = null;
+  api.use({
+    onResponse: ({ response }) => {
+      contentType = response.headers.get("Content-Type");
+    },
+  });
+
+  // On Android, expo/fetch returns the part of a body that arrived before an abort or a reset.
   const result = await request(api)
     .catch((error: unknown) => {
-      // A SyntaxError means that a response arrived and was not JSON.
-      throw new ApiError(error instanceof SyntaxError ? "server_error" : "no_connection");
+      const hasWrongType = error instanceof SyntaxError && !contentType?.includes("json");
+      throw new ApiError(hasWrongType ? "server_error" : "no_connection");
     })
     .finally(() => clearTimeout(timer));
+  if (controller.signal.aborted) throw new ApiError("no_connection");
 
   if (result.response.status < 400) return result;
   if (isErrorBody(result.error)) throw new ApiError(result.error.code, result.error);
