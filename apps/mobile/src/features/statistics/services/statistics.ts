@@ -8,13 +8,17 @@ import { normalizeSearchText } from "@/shared/lib/search";
 import { getServerNow } from "@/shared/lib/server-clock";
 import { MINUTE_MS } from "@/shared/lib/time";
 
+// Both requests read up to 30 days of history.
+const SLOW_REQUEST_OPTIONS = { timeoutMs: MINUTE_MS };
+
 export const PERIOD_DAYS = [7, 30] as const;
 
 export type PeriodDays = (typeof PERIOD_DAYS)[number];
 
 export function fetchStatistics(bankId: string | undefined, days: PeriodDays): Promise<Statistics> {
-  return fetchStaffData((api) =>
-    api.GET("/operator/statistics", { params: { query: { bank_id: bankId, days } } }),
+  return fetchStaffData(
+    (api) => api.GET("/operator/statistics", { params: { query: { bank_id: bankId, days } } }),
+    SLOW_REQUEST_OPTIONS,
   );
 }
 
@@ -30,7 +34,7 @@ export async function shareReportExport(bank: Bank, days: PeriodDays): Promise<v
   // Decoding the body as text would drop the byte order mark that Excel needs.
   const content = await fetchStaffData(
     (api) => api.GET("/operator/reports/export", { params: { query }, parseAs: "arrayBuffer" }),
-    { timeoutMs: MINUTE_MS },
+    SLOW_REQUEST_OPTIONS,
   );
   await getAdapters().files.shareFile({
     name: buildExportFileName(bank),
