@@ -11,14 +11,19 @@ from laafi.banks.models import Bank
 from laafi.core.errors import ApiError, ErrorCode
 
 
+@transaction.atomic
 def sign_in(*, email: str, password: str) -> Token:
     user = authenticate(username=email, password=password)
-    if user is None:
+    if user is None or not _record_login(user):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no active account")
-    # last_login is part of a password link's signature, so signing in invalidates unused links.
-    user.last_login = timezone.now()
-    user.save(update_fields=["last_login"])
     return issue_token(user=user)
+
+
+def _record_login(user: User) -> bool:
+    """Lock the account. Return False if its password or is_active changed during the hashing."""
+    unchanged = User.objects.filter(id=user.id, password=user.password, is_active=True)
+    # last_login is part of a password link's signature, so signing in invalidates unused links.
+    return unchanged.update(last_login=timezone.now()) == 1
 
 
 def update_preferences(*, user: User, preferences: dict[str, object]) -> None:

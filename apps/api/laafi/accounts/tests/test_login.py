@@ -1,8 +1,10 @@
 import json
 
 import pytest
+from django.contrib.auth import authenticate
 from django.core.management import call_command
 
+from laafi.accounts.models import User
 from laafi.accounts.tests.api_calls import get_account, post_login
 from laafi.accounts.tests.factories import PASSWORD, AdminFactory, OperatorFactory
 
@@ -56,6 +58,18 @@ def test_refused_login_is_identical_to_that_of_an_unknown_address(account_fields
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
     assert response.json() == post_login("unknown@example.org").json()
+
+
+@pytest.mark.parametrize("changes", [{"password": "another hash"}, {"is_active": False}])
+def test_account_change_during_the_password_check_refuses_the_login(admin, monkeypatch, changes):
+    def authenticate_then_change_account(**credentials):
+        user = authenticate(**credentials)
+        User.objects.update(**changes)
+        return user
+
+    monkeypatch.setattr("laafi.accounts.services.authenticate", authenticate_then_change_account)
+
+    assert post_login(admin.email).status_code == 401
 
 
 def test_login_ignores_a_stale_token(admin):
