@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from laafi.accounts.models import Profile
 from laafi.core.errors import ApiError, ErrorCode
 from laafi.moderation.models import Flag
+from laafi.moderation.selectors import list_unexpired_reports
 from laafi.reports.models import CommentVisibility, Mute, Report
 
 HOLD_FLAG_THRESHOLD = 3
@@ -17,7 +18,7 @@ HOLD_FLAG_THRESHOLD = 3
 def flag_comment(*, comment_id: UUID, device_id: UUID) -> None:
     if Profile.objects.filter(user_id=device_id, blocked_at__isnull=False).exists():
         raise ApiError(ErrorCode.DEVICE_BLOCKED, "The device in X-Device-Id is blocked")
-    report = _lock_comment(comment_id)
+    report = _lock_comment(comment_id, list_unexpired_reports())
     _check_not_author(report, device_id)
     if report.comment_visibility == CommentVisibility.HIDDEN:
         return
@@ -29,7 +30,8 @@ def flag_comment(*, comment_id: UUID, device_id: UUID) -> None:
 
 @transaction.atomic
 def mute_author(*, comment_id: UUID, device_id: UUID) -> None:
-    report = _lock_comment(comment_id)
+    # Operators know the ids of older reports, and the mute count would group those by author.
+    report = _lock_comment(comment_id, list_unexpired_reports())
     _check_not_author(report, device_id)
     if report.device_user_id is not None:
         Mute.objects.get_or_create(
@@ -55,15 +57,15 @@ def erase_comments(*, reports: QuerySet[Report]) -> None:
 
 @transaction.atomic
 def review_comment(*, comment_id: UUID, is_hidden: bool) -> None:
-    report = _lock_comment(comment_id)
+    report = _lock_comment(comment_id, Report.objects.all())
     report.comment_visibility = CommentVisibility.HIDDEN if is_hidden else CommentVisibility.VISIBLE
     report.save(update_fields=["comment_visibility"])
     report.flags.update(is_reviewed=True)
 
 
-def _lock_comment(comment_id: UUID) -> Report:
+def _lock_comment(comment_id: UUID, reports: QuerySet[Report]) -> Report:
     # Without the lock, concurrent flags each count too few of the others to reach the threshold.
-    report = Report.objects.select_for_update().filter(id=comment_id, comment__isnull=False).first()
+    report = reports.select_for_update().filter(id=comment_id, comment__isnull=False).first()
     if report is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No comment has id={comment_id}")
     return report

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from laafi.moderation.models import DeviceBlock, Flag
 from laafi.reports.models import CommentVisibility, Report
+from laafi.rules.selectors import get_params
 
 DEVICE_ACTIVITY_WINDOW = timedelta(hours=24)
 
@@ -20,6 +21,12 @@ class Queue(models.TextChoices):
 def count_pending_comments() -> int:
     """Count the held or flagged comments that wait for an admin's decision."""
     return _filter_reports(Queue.PENDING).count()
+
+
+def list_unexpired_reports() -> QuerySet[Report]:
+    """Return the reports that are neither expired nor voided."""
+    cutoff = timezone.now() - get_params().report_lifetime
+    return Report.objects.filter(created_at__gt=cutoff, voided_at=None)
 
 
 def list_queue_reports(*, queue: Queue) -> QuerySet[Report]:

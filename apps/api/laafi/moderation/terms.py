@@ -1,11 +1,10 @@
 from django.db import transaction
-from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from laafi.core.text import normalize_words
+from laafi.moderation.selectors import list_unexpired_reports
 from laafi.reports.blocked_terms import contains_any_term
-from laafi.reports.models import BlockedTerm, CommentVisibility, Report
-from laafi.rules.selectors import get_params
+from laafi.reports.models import BlockedTerm, CommentVisibility
 
 
 @transaction.atomic
@@ -24,10 +23,8 @@ def add_blocked_term(*, term: str) -> BlockedTerm:
 
 
 def _hold_matching_comments(normalized_term: str) -> None:
-    displayed = Report.objects.filter(
-        comment__isnull=False,
-        comment_visibility=CommentVisibility.VISIBLE,
-        created_at__gt=timezone.now() - get_params().report_lifetime,
+    displayed = list_unexpired_reports().filter(
+        comment__isnull=False, comment_visibility=CommentVisibility.VISIBLE
     )
     matching_ids = [
         report_id

@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
 from laafi.moderation.device_views import DeviceWriteThrottle
 from laafi.moderation.tests.api_calls import post_flag, post_mute
+from laafi.moderation.tests.factories import CommentFactory
 from laafi.reports.tests.factories import ReportFactory
 
 WRITE_ROUTES = [
@@ -46,3 +49,15 @@ def test_author_cannot_flag_or_mute_their_own_comment(device_client, own_comment
 @pytest.mark.parametrize("send_request", [post_flag, post_mute])
 def test_report_without_a_comment_is_not_found(device_client, send_request):
     assert send_request(device_client, ReportFactory()).json()["code"] == "not_found"
+
+
+@pytest.mark.parametrize("send_request", [post_flag, post_mute])
+def test_expired_comment_is_not_found(now, device_client, send_request):
+    comment = CommentFactory(created_at=now - timedelta(hours=10))
+
+    assert send_request(device_client, comment).status_code == 404
+
+
+@pytest.mark.parametrize("send_request", [post_flag, post_mute])
+def test_voided_comment_is_not_found(now, device_client, send_request):
+    assert send_request(device_client, CommentFactory(voided_at=now)).status_code == 404

@@ -90,6 +90,14 @@ def test_hidden_comment_is_not_shown_to_its_author(admin_client, device_client, 
     assert list_comment_texts(device_client, atm) == []
 
 
+def test_expired_comment_can_be_hidden_from_operators(now, admin_client, operator_client, atm):
+    comment = CommentFactory(atm=atm, created_at=now - timedelta(days=2))
+
+    post_review(admin_client, comment, is_hidden=True)
+
+    assert operator_client.get("/operator/reports").json()["results"][0]["comment"] is None
+
+
 @pytest.mark.parametrize("visibility", ["held", "hidden"])
 def test_restored_comment_is_public(admin_client, anonymous_client, atm, visibility):
     comment = CommentFactory(atm=atm, comment_visibility=visibility)
