@@ -27,7 +27,7 @@ def list_reports(*, atms: QuerySet[Atm]) -> "QuerySet[WithAnnotations[Report, Vi
 
 
 def list_interventions(*, atms: QuerySet[Atm]) -> QuerySet[Intervention]:
-    return Intervention.objects.filter(atm__in=atms).select_related("operator")
+    return Intervention.objects.filter(atm__in=atms).select_related("operator__profile")
 
 
 def list_newest_transitions(outer_atm_field: str) -> QuerySet[StatusTransition]:

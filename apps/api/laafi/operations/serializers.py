@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from laafi.accounts.models import Language
+from laafi.accounts.models import Language, Role
+from laafi.accounts.permissions import get_staff_user
 from laafi.banks.serializers import BankSerializer
 from laafi.operations.periods import PeriodDays
 from laafi.reports.models import FaultReason, Intervention, Report
@@ -11,8 +12,16 @@ from laafi.rules.choices import ReportKind
 class InterventionSerializer(serializers.Serializer[Intervention]):
     id = serializers.UUIDField(read_only=True)
     atm_id = serializers.UUIDField()
-    operator_email = serializers.CharField(source="operator.email", read_only=True)
+    operator_email = serializers.SerializerMethodField(
+        help_text="Null when the reader and the author are operators of different banks."
+    )
     created_at = serializers.DateTimeField(read_only=True)
+
+    def get_operator_email(self, intervention: Intervention) -> str | None:
+        reader = get_staff_user(self.context["request"]).profile
+        author = intervention.operator.profile
+        is_visible = Role.ADMIN in (reader.role, author.role) or reader.bank_id == author.bank_id
+        return intervention.operator.email if is_visible else None
 
 
 class OperatorReportSerializer(serializers.Serializer[Report]):

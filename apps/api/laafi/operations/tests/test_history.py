@@ -14,7 +14,12 @@ def get_ids(page):
     return [entry["id"] for entry in page["results"]]
 
 
-def test_report_entry(now, operator_client, atm):
+def list_operator_emails(client):
+    page = client.get("/operator/interventions").json()
+    return [entry["operator_email"] for entry in page["results"]]
+
+
+def test_list_describes_the_reports_of_the_bank(now, operator_client, atm):
     report = ReportFactory(atm=atm, fault_reason="no_cash", comment="Vide")
     ReportFactory()
 
@@ -84,10 +89,30 @@ def test_voided_report_is_omitted(now, operator_client, atm, path):
     assert operator_client.get(path).text.count(atm.name) == 1
 
 
-def test_interventions_say_who_and_when(now, operator_client, admin, atm):
+def test_intervention_has_its_operator_email_and_time(now, operator_client, admin, atm):
     InterventionFactory(atm=atm, operator=admin)
     InterventionFactory()
 
     [entry] = operator_client.get("/operator/interventions").json()["results"]
 
     assert (entry["operator_email"], entry["created_at"]) == (admin.email, "2027-01-15T12:00:00Z")
+
+
+def test_operator_reads_the_email_of_a_colleague(operator_client, atm):
+    colleague = InterventionFactory(atm=atm).operator
+
+    assert list_operator_emails(operator_client) == [colleague.email]
+
+
+def test_reassigned_atm_hides_the_emails_of_its_previous_bank(admin_client, operator_client, bank):
+    atm = InterventionFactory().atm
+
+    admin_client.patch(f"/admin/atms/{atm.id}", {"bank_id": bank.id})
+
+    assert list_operator_emails(operator_client) == [None]
+
+
+def test_admin_reads_the_email_of_any_operator(admin_client):
+    operator = InterventionFactory().operator
+
+    assert list_operator_emails(admin_client) == [operator.email]
