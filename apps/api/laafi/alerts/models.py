@@ -9,4 +9,4 @@ class AlertCursor(models.Model):
     operator = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
     # Transitions are inserted under the list revision's lock, so their ids follow commit order.
     last_transition_id = models.BigIntegerField(default=0)
-    last_sent_at = models.DateTimeField(null=True)
+    last_attempt_at = models.DateTimeField(null=True)

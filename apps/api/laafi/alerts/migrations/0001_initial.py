@@ -27,7 +27,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("last_transition_id", models.BigIntegerField(default=0)),
-                ("last_sent_at", models.DateTimeField(null=True)),
+                ("last_attempt_at", models.DateTimeField(null=True)),
             ],
         ),
     ]

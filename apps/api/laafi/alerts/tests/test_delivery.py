@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -58,6 +59,22 @@ def test_refused_recipient_does_not_block_or_repeat_the_others(atm, start_smtp_s
     send_outage_alerts()
 
     assert recipients == [colleague.email]
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_attempt_count"), [(14, 1), (15, 2)])
+@pytest.mark.usefixtures("now")
+def test_refused_digest_is_retried_after_15_minutes(
+    atm, start_smtp_server, time_machine, caplog, elapsed_minutes, expected_attempt_count
+):
+    OperatorFactory(bank=atm.bank, email=REFUSED_ADDRESS)
+    start_outage(atm)
+    start_smtp_server()
+    send_outage_alerts()
+    time_machine.shift(timedelta(minutes=elapsed_minutes))
+
+    send_outage_alerts()
+
+    assert caplog.text.count(f"refused the digest for {REFUSED_ADDRESS}") == expected_attempt_count
 
 
 def test_concurrent_workers_send_one_mail(transactional_db, atm, operator, start_smtp_server):

@@ -8,6 +8,7 @@ from laafi.alerts.tasks import send_outage_alerts
 from laafi.alerts.tests.outages import report_fault, start_outage
 from laafi.atms.models import Atm
 from laafi.atms.tests.factories import AtmFactory
+from laafi.moderation.blocks import block_device
 from laafi.operations.services import record_intervention
 from laafi.operations.tests.query_counts import count_queries
 
@@ -121,6 +122,32 @@ def test_retired_atm_sends_nothing(atm, mailoutbox):
     send_outage_alerts()
 
     assert mailoutbox == []
+
+
+@pytest.mark.parametrize(("valid_report_count", "expected_mail_count"), [(0, 0), (1, 0), (2, 1)])
+def test_outage_is_mailed_unless_voiding_ended_it(
+    atm, device_id, time_machine, mailoutbox, valid_report_count, expected_mail_count
+):
+    start_outage(atm, device_user_id=device_id)
+    false_report = atm.reports.first()
+    for _ in range(valid_report_count):
+        report_fault(atm)
+    time_machine.shift(30)
+    block_device(report_id=false_report.id, void_reports=True)
+
+    send_outage_alerts()
+
+    assert len(mailoutbox) == expected_mail_count
+
+
+def test_reassigned_atm_alerts_only_its_new_bank(atm, mailoutbox):
+    new_operator = OperatorFactory()
+    start_outage(atm)
+    Atm.objects.update(bank=new_operator.profile.bank)
+
+    send_outage_alerts()
+
+    assert [mail.to for mail in mailoutbox] == [[new_operator.email]]
 
 
 def test_outage_that_ended_while_the_worker_was_down_is_mailed(atm, time_machine, mailoutbox):
