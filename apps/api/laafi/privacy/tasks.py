@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from celery import shared_task
 from django.db import connection, transaction
+from django.db.models import F
 from django.utils import timezone
 
 from laafi.accounts.models import Profile, Role
@@ -20,6 +21,9 @@ def detach_old_device_ids() -> None:
     for model in (Report, Suggestion):
         attached = model.objects.filter(created_at__lt=cutoff, device_user_id__isnull=False)
         attached.update(device_user_id=None, idempotency_key=None)
+    # A device's voided reports share one voided_at, which can equal its Profile.blocked_at.
+    voided = Report.objects.filter(created_at__lt=cutoff, voided_at__gt=F("created_at"))
+    voided.update(voided_at=F("created_at"))
     Flag.objects.filter(created_at__lt=cutoff, device_id__isnull=False).update(device_id=None)
     Mute.objects.filter(created_at__lt=cutoff).delete()
     DeviceBlock.objects.filter(report__created_at__lt=cutoff).update(report=None)

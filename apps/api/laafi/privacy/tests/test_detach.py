@@ -91,6 +91,17 @@ def test_blocked_device_loses_its_links_to_old_reports(report, time_machine):
     assert (block.report, block.profile.last_report_at) == (None, None)
 
 
+def test_voided_report_stays_voided_without_the_time_of_its_block(report, time_machine):
+    time_machine.shift(60)
+    block_device(report_id=report.id, void_reports=True)
+    time_machine.shift(PAST_RETENTION)
+
+    detach_old_device_ids()
+
+    report.refresh_from_db()
+    assert report.voided_at == report.created_at
+
+
 @pytest.mark.parametrize(("age_seconds", "expected_count"), [(59, 1), (61, 0)])
 def test_throttle_counter_is_deleted_once_expired(
     now, device_client, atm, time_machine, age_seconds, expected_count
