@@ -2,9 +2,10 @@ from laafi.atms.models import Atm
 from laafi.core.errors import ApiError, ErrorCode
 
 
-def read_public_photo(atm: Atm) -> bytes:
+def read_photo(*, atm: Atm, is_current_version: bool) -> bytes:
     not_found = ApiError(ErrorCode.NOT_FOUND, f"atm_id={atm.id} has no public photo")
-    if not (atm.active and atm.photo):
+    # The version is random, and only staff responses give that of a retired ATM.
+    if not atm.photo or not (atm.active or is_current_version):
         raise not_found
     try:
         with atm.photo.open() as file:

@@ -21,7 +21,7 @@ def delete_photo(*, atm_id: UUID) -> None:
 @transaction.atomic
 def _store_photo(*, atm_id: UUID, photo: "ContentFile[bytes] | None") -> Atm:
     # The lock keeps a concurrent upload or edit from writing back the previous file name.
-    increment_list_revision()
+    increment_list_revision(only_atm_ids=[atm_id])
     atm = get_atm(atm_id=atm_id)
     previous_name = atm.photo.name
     atm.photo = photo

@@ -15,7 +15,7 @@ from laafi.atms.selectors import get_atm
 from laafi.core.errors import ErrorCode
 from laafi.core.openapi import describe_errors
 from laafi.core.uploads import UploadSerializer, read_upload
-from laafi.photos.selectors import read_public_photo
+from laafi.photos.selectors import read_photo
 from laafi.photos.serializers import PhotoSerializer
 from laafi.photos.services import delete_photo, replace_photo
 
@@ -38,10 +38,12 @@ class AtmPhotoView(APIView):
         responses={(200, "image/jpeg"): OpenApiTypes.BINARY},
     )
     def get(self, request: Request, pk: UUID) -> HttpResponse:
-        """An active ATM's photo. The response is immutable when `v` is the current version."""
+        """An ATM's photo. The current `v` makes it immutable, and is required once retired."""
         atm = get_atm(atm_id=pk)
-        response = HttpResponse(read_public_photo(atm), content_type="image/jpeg")
-        if request.get_full_path_info() == atm.photo_url:
+        is_current_version = request.get_full_path_info() == atm.photo_url
+        content = read_photo(atm=atm, is_current_version=is_current_version)
+        response = HttpResponse(content, content_type="image/jpeg")
+        if is_current_version:
             response["Cache-Control"] = "public, max-age=31536000, immutable"
         return response
 

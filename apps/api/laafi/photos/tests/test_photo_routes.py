@@ -48,11 +48,27 @@ def test_atm_without_photo_returns_not_found(anonymous_client, atm):
     assert anonymous_client.get(f"/atms/{atm.id}/photo").json()["code"] == "not_found"
 
 
-@pytest.mark.parametrize("change", [{"active": False}, {"photo": "atm-photos/missing.jpg"}])
-def test_retired_atm_or_missing_file_returns_not_found(anonymous_client, photo_url, change):
-    Atm.objects.update(**change)
+def test_missing_file_returns_not_found(anonymous_client, photo_url):
+    Atm.objects.update(photo="atm-photos/missing.jpg")
 
     assert anonymous_client.get(photo_url).status_code == 404
+
+
+@pytest.mark.usefixtures("photo_url")
+@pytest.mark.parametrize("query", ["", "?v=previous"])
+def test_photo_of_a_retired_atm_requires_the_current_version(anonymous_client, atm, query):
+    Atm.objects.update(active=False)
+
+    assert anonymous_client.get(f"/atms/{atm.id}/photo{query}").status_code == 404
+
+
+@pytest.mark.usefixtures("photo_url")
+def test_admin_list_links_to_the_photo_of_a_retired_atm(admin_client, anonymous_client):
+    Atm.objects.update(active=False)
+
+    [atm] = admin_client.get("/admin/atms").json()
+
+    assert anonymous_client.get(atm["photo_url"]).status_code == 200
 
 
 @pytest.mark.usefixtures("transactional_db", "photo_url")
