@@ -40,7 +40,8 @@ def find_leading_bank_name(text: str) -> str:
 def _get_bank_key(name: str) -> str:
     """Return a value that is equal for all the spellings of one bank."""
     spelling = _normalize_bank_name(name)
-    known_bank = KNOWN_BANKS_BY_SPELLING.get(spelling)
+    # Files often append the abbreviation, as in "Bank of Africa (BOA)".
+    known_bank = KNOWN_BANKS_BY_SPELLING.get(_normalize_bank_name(name.partition(" (")[0]))
     return _normalize_bank_name(known_bank.name) if known_bank else spelling
 
 

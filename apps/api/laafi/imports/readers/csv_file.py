@@ -3,8 +3,9 @@ from collections.abc import Iterator
 from io import StringIO
 
 from laafi.core.errors import ApiError, ErrorCode
+from laafi.imports.readers.headers import Row, find_header
 from laafi.imports.readers.records import Record
-from laafi.imports.readers.tables import Row, find_header, read_tables
+from laafi.imports.readers.tables import read_tables
 
 DELIMITERS = ";\t,|"
 SAMPLE_LENGTH = 64 * 1024

@@ -7,7 +7,10 @@ from functools import lru_cache
 from laafi.core.text import normalize_words
 
 MAX_HEADER_LENGTH = 60
-IGNORED_WORDS = {"d", "de", "du", "l", "la", "dd", "deg", "degres", "degrees", "decimal", "wgs84"}
+IGNORED_WORDS = {
+    *("d", "de", "des", "du", "en", "l", "la"),
+    *("dd", "deg", "degres", "degrees", "decimal", "decimaux", "wgs", "84", "wgs84"),
+}
 
 
 class Field(StrEnum):
@@ -28,21 +31,29 @@ class Field(StrEnum):
 # Results of normalize_header, in order of precedence.
 KEYS_BY_FIELD = {
     Field.NAME: (
-        *("nom", "name", "nomgab", "atmname", "namefr", "libelle", "designation", "intitule"),
-        *("distributeur", "nomdistributeur", "site", "nomsite", "agence", "nomagence", "branch"),
+        *("nom", "noms", "name", "nomgab", "nomdab", "nomgabdab", "nomdabgab", "atmname", "namefr"),
+        *("libelle", "libellegab", "libelledab", "designation", "intitule"),
+        *("distributeur", "nomdistributeur", "site", "sites", "nomsite", "sitename"),
+        *("agence", "agences", "nomagence", "branch", "branchname", "lieu"),
     ),
     Field.BANK: (
-        *("banque", "bank", "nombanque", "bankname", "operator", "operateur", "etablissement"),
-        *("brand", "enseigne"),
+        *("banque", "banques", "bank", "nombanque", "bankname", "operator", "operateur"),
+        *("etablissement", "etablissementbancaire", "institution", "brand", "enseigne"),
     ),
-    Field.NOTE: ("repere", "note", "emplacement", "adresse", "address", "address1", "addrfull"),
+    Field.NOTE: (
+        *("repere", "reperes", "pointrepere", "landmark", "note", "emplacement"),
+        *("adresse", "address", "address1", "addrfull"),
+    ),
     Field.LOCALITY: ("quartier", "area", "addrsuburb", "addrstreet", "ville", "city", "addrcity"),
     Field.AMENITY: ("amenity",),
     Field.SITE_TYPE: ("type",),
-    Field.HAS_ATM: ("atm", "gab"),
-    Field.LATITUDE: ("latitude", "lat", "latitudegps", "gpslatitude", "gpslat", "latitudey"),
+    Field.HAS_ATM: ("atm", "gab", "dab"),
+    Field.LATITUDE: (
+        *("latitude", "latitudes", "lat"),
+        *("latitudegps", "gpslatitude", "gpslat", "latitudey"),
+    ),
     Field.LONGITUDE: (
-        *("longitude", "lon", "long", "lng"),
+        *("longitude", "longitudes", "lon", "long", "lng"),
         *("longitudegps", "gpslongitude", "gpslon", "longitudex"),
     ),
     Field.POSITION: (
@@ -50,8 +61,8 @@ KEYS_BY_FIELD = {
         *("latlon", "latlong", "latlng", "latitudelongitude", "wkt", "geometry", "geom"),
         *("positiongps", "position", "geolocalisation", "localisation", "location"),
     ),
-    Field.X: ("x",),
-    Field.Y: ("y",),
+    Field.X: ("x", "coordx", "coordonneex"),
+    Field.Y: ("y", "coordy", "coordonneey"),
 }
 FIELD_BY_KEY = {key: field for field, keys in KEYS_BY_FIELD.items() for key in keys}
 

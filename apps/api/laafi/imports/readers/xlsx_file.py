@@ -7,8 +7,9 @@ from openpyxl import load_workbook
 from openpyxl.xml.constants import MAX_ROW
 
 from laafi.core.errors import ApiError, ErrorCode
+from laafi.imports.readers.headers import MAX_COLUMN_COUNT, Row
 from laafi.imports.readers.records import Record
-from laafi.imports.readers.tables import MAX_COLUMN_COUNT, Row, read_tables
+from laafi.imports.readers.tables import read_tables
 
 # 5,000 rows of 50 columns take about 12 MB of XML.
 MAX_UNCOMPRESSED_BYTES = 20 * settings.MEGABYTE

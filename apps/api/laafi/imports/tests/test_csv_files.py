@@ -29,6 +29,19 @@ EQUIVALENT_TEXTS = {
     "excel separator line": f"sep=;\n{CLEAN_TEXT}",
     "empty rows": format_csv(TABLE, newline="\n\n;;;\n"),
     "repeated header": format_csv([HEADER, ROWS[0], HEADER, ROWS[1]]),
+    "plural header": format_csv([["Noms", "Banques", "Latitudes", "Longitudes"], *ROWS]),
+    "header with units": format_csv(
+        [["Nom du DAB", "Institution", "Lat (WGS 84)", "Long (degrés décimaux)"], *ROWS]
+    ),
+    "gis header": format_csv([["Site name", "Bank", "Coord. Y", "Coord. X"], *ROWS]),
+    "two-row header": format_csv(
+        [["Nom", "Banque", "Coordonnées GPS", ""], ["", "", "Latitude", "Longitude"], *ROWS]
+    ),
+    "two-row header under an unknown label": format_csv(
+        [["Nom", "Banque", "Situation", ""], ["", "", "Y", "X"], *ROWS]
+    ),
+    "second table in another order": format_csv([HEADER, ROWS[0], [], HEADER[::-1], ROWS[1][::-1]]),
+    "second table with more columns": format_csv([HEADER, ROWS[0], [*HEADER, "Repère"], ROWS[1]]),
 }
 
 
@@ -93,8 +106,9 @@ def test_unclosed_quote_is_refused_instead_of_merging_rows():
     assert get_refusal(content)["code"] == "unreadable_file"
 
 
-def test_address_becomes_the_note():
-    assert parse_candidate(b"Adresse;Lat;Lon\nRue 9.12;12.36;-1.55").note == "Rue 9.12"
+@pytest.mark.parametrize("label", ["Adresse", "Repère", "Landmark"])
+def test_address_or_landmark_becomes_the_note(label):
+    assert parse_candidate(f"{label};Lat;Lon\nRue 9.12;12.36;-1.55".encode()).note == "Rue 9.12"
 
 
 def test_gab_column_can_hold_the_name():

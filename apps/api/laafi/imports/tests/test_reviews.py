@@ -24,6 +24,9 @@ def create_candidate_near(atm, meters, **fields):
         ("BICIAB", "Vista Bank"),
         ("Coris Bank International", "CBI"),
         ("Ecobank", "Ecobank Burkina S.A."),
+        ("Bank of Africa", "Bank of Africa (BOA)"),
+        ("Coris Bank", "CorisBank"),
+        ("BADF", "Banque Agricole du Faso"),
         ("Caisse Populaire", "RCPB"),
     ],
 )
