@@ -1688,8 +1688,8 @@ paths:
   /atms/{id}/photo:
     get:
       operationId: get_atm_photo
-      description: An active ATM's photo. The response is immutable when `v` is the
-        current version.
+      description: An ATM's photo. The current `v` makes it immutable, and is required
+        once retired.
       parameters:
       - in: path
         name: id
@@ -3968,7 +3968,10 @@ components:
           format: uuid
         operator_email:
           type: string
+          nullable: true
           readOnly: true
+          description: Null when the reader and the author are operators of different
+            banks.
         created_at:
           type: string
           format: date-time
