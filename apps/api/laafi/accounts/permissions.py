@@ -6,7 +6,8 @@ from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from laafi.accounts.models import STAFF_ROLES, Role, User
+from laafi.accounts.models import STAFF_ROLES, Profile, Role, User
+from laafi.core.errors import ApiError, ErrorCode
 
 
 class HasBankId(Protocol):
@@ -17,6 +18,11 @@ def get_staff_user(request: Request) -> User:
     if not isinstance(request.user, User):
         raise NotAuthenticated
     return request.user
+
+
+def check_device_not_blocked(profile: Profile) -> None:
+    if profile.blocked_at is not None:
+        raise ApiError(ErrorCode.DEVICE_BLOCKED, "The device in X-Device-Id is blocked")
 
 
 class IsStaff(BasePermission):

@@ -7,7 +7,7 @@ from rest_framework.authtoken.models import Token
 from rest_framework.fields import get_error_detail
 
 from laafi.accounts.models import STAFF_ROLES, Language, User
-from laafi.banks.models import Bank
+from laafi.banks.fields import create_bank_id_field
 from laafi.banks.serializers import BankSerializer
 
 MAX_EMAIL_LENGTH = 254
@@ -16,12 +16,6 @@ MAX_EMAIL_LENGTH = 254
 class PasswordField(serializers.CharField):
     def __init__(self, *, required: bool = True) -> None:
         super().__init__(required=required, trim_whitespace=False, write_only=True)
-
-
-def create_bank_id_field() -> serializers.PrimaryKeyRelatedField[Bank]:
-    return serializers.PrimaryKeyRelatedField(
-        source="bank", queryset=Bank.objects.all(), pk_field=serializers.UUIDField()
-    )
 
 
 def check_password_strength(*, password: str, user: User, field_name: str) -> None:

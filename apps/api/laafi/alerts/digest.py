@@ -1,4 +1,4 @@
-"""Gathers what an alert says about each ATM."""
+"""Builds the per-ATM entries of an outage digest."""
 
 from collections import Counter
 from dataclasses import dataclass, field
@@ -55,7 +55,7 @@ def build_digest(
         if report.fault_reason:
             entry.reason_counts[FAULT_REASON_LABELS[language][report.fault_reason]] += 1
         if report.visible_comment and len(entry.comments) < MAX_COMMENTS_PER_ATM:
-            # On one line, a comment cannot pass for a paragraph of the mail.
+            # Without line breaks, a comment cannot imitate a paragraph of the mail.
             text = " ".join(report.visible_comment.split())
             entry.comments.append(DigestComment(text, report.created_at))
     return list(entries.values())

@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from laafi.accounts.models import Profile
+from laafi.accounts.permissions import check_device_not_blocked
 from laafi.core.errors import ApiError, ErrorCode
 from laafi.moderation.models import Flag
 from laafi.moderation.selectors import list_unexpired_reports
@@ -16,8 +17,8 @@ HOLD_FLAG_THRESHOLD = 3
 
 @transaction.atomic
 def flag_comment(*, comment_id: UUID, device_id: UUID) -> None:
-    if Profile.objects.filter(user_id=device_id, blocked_at__isnull=False).exists():
-        raise ApiError(ErrorCode.DEVICE_BLOCKED, "The device in X-Device-Id is blocked")
+    if profile := Profile.objects.filter(user_id=device_id).first():
+        check_device_not_blocked(profile)
     report = _lock_comment(comment_id, list_unexpired_reports())
     _check_not_author(report, device_id)
     if report.comment_visibility == CommentVisibility.HIDDEN:

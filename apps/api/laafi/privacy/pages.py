@@ -2,7 +2,6 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils.translation.trans_real import parse_accept_lang_header
-from django.views.decorators.clickjacking import xframe_options_deny
 from django.views.decorators.http import require_safe
 
 from laafi.accounts.models import Language
@@ -12,7 +11,6 @@ from laafi.rules.selectors import get_params
 
 
 @require_safe
-@xframe_options_deny
 def render_legal_page(request: HttpRequest, page_name: str) -> HttpResponse:
     context = {
         "contact_email": settings.CONTACT_EMAIL,

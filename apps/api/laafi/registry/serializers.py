@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from laafi.atms.models import MAX_ATM_NAME_LENGTH, MAX_NOTE_LENGTH
+from laafi.banks.fields import create_bank_id_field
 from laafi.banks.models import MAX_BANK_NAME_LENGTH, MAX_SHORT_NAME_LENGTH, Bank
 from laafi.banks.serializers import BankSerializer
 from laafi.core.fields import FiniteFloatField, OptionalTextField
@@ -26,9 +27,7 @@ class LocationSerializer(serializers.Serializer[object]):
 
 class AtmInputSerializer(LocationSerializer):
     name = serializers.CharField(max_length=MAX_ATM_NAME_LENGTH)
-    bank_id = serializers.PrimaryKeyRelatedField(
-        source="bank", queryset=Bank.objects.all(), pk_field=serializers.UUIDField()
-    )
+    bank_id = create_bank_id_field()
 
 
 class AtmUpdateSerializer(AtmInputSerializer):

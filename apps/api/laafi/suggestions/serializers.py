@@ -1,19 +1,13 @@
 from rest_framework import serializers
 
-from laafi.banks.models import Bank
+from laafi.banks.fields import create_bank_id_field
 from laafi.banks.serializers import BankSerializer
 from laafi.registry.serializers import LocationSerializer
 from laafi.suggestions.models import Suggestion
 
 
 class SuggestionInputSerializer(LocationSerializer):
-    bank_id = serializers.PrimaryKeyRelatedField(
-        source="bank",
-        queryset=Bank.objects.all(),
-        pk_field=serializers.UUIDField(),
-        required=False,
-        allow_null=True,
-    )
+    bank_id = create_bank_id_field(is_optional=True)
 
 
 class SuggestionSerializer(serializers.ModelSerializer[Suggestion]):

@@ -6,6 +6,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from laafi.accounts.models import Profile
+from laafi.accounts.permissions import check_device_not_blocked
 from laafi.atms.models import Atm
 from laafi.banks.models import Bank
 from laafi.core.errors import ApiError, ErrorCode
@@ -32,8 +33,7 @@ def submit_suggestion(
     """Store a suggestion. A replay of `idempotency_key` updates it while it is pending."""
     # The profile's row lock serialises the daily count with the insert.
     profile, _ = Profile.objects.select_for_update().get_or_create(user_id=device_id)
-    if profile.blocked_at is not None:
-        raise ApiError(ErrorCode.DEVICE_BLOCKED, "The device in X-Device-Id is blocked")
+    check_device_not_blocked(profile)
     check_inside_city(lat=suggestion.lat, lon=suggestion.lon, params=get_params())
 
     device_suggestions = Suggestion.objects.filter(device_user_id=device_id)
@@ -55,11 +55,12 @@ def accept_suggestion(
     *, suggestion_id: UUID, fields: AtmFields, idempotency_key: UUID | None
 ) -> tuple[Atm, bool]:
     """Create the ATM and close the suggestion. Return the result of `create_atm`."""
+    # create_atm takes the revision lock, which must precede row locks. A refusal rolls it back.
+    atm, is_created = create_atm(fields=fields, idempotency_key=idempotency_key)
     suggestion = _lock_suggestion(suggestion_id)
     is_replay = idempotency_key is not None and suggestion.atm_id == idempotency_key
     if suggestion.reviewed_at is not None and not is_replay:
         raise ApiError(ErrorCode.CONFLICT, f"suggestion_id={suggestion_id} is already reviewed")
-    atm, is_created = create_atm(fields=fields, idempotency_key=idempotency_key)
     suggestion.atm = atm
     suggestion.reviewed_at = timezone.now()
     suggestion.save(update_fields=["atm", "reviewed_at"])

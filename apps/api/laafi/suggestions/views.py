@@ -12,9 +12,9 @@ from laafi.core.openapi import describe_errors
 from laafi.core.throttling import AddressThrottle
 from laafi.core.views import PublicAPIView
 from laafi.registry.serializers import AdminAtmSerializer, AtmInputSerializer
-from laafi.registry.views import POSITION_ERRORS
+from laafi.registry.views.atms import POSITION_ERRORS
 from laafi.suggestions import services
-from laafi.suggestions.selectors import get_pending_suggestions
+from laafi.suggestions.selectors import list_pending_suggestions
 from laafi.suggestions.serializers import SuggestionInputSerializer, SuggestionQueueSerializer
 
 QUEUE_PAGE_SIZE = 100
@@ -62,7 +62,7 @@ class SuggestionQueueView(APIView):
     @extend_schema(operation_id="list_suggestions", responses=SuggestionQueueSerializer)
     def get(self, request: Request) -> Response:
         """The 100 oldest pending suggestions, and the count of all pending ones."""
-        pending = get_pending_suggestions().select_related("bank")
+        pending = list_pending_suggestions().select_related("bank")
         queue = {"pending_count": pending.count(), "suggestions": pending[:QUEUE_PAGE_SIZE]}
         return Response(SuggestionQueueSerializer(queue).data)
 

@@ -1,13 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 from aiosmtpd.controller import Controller
-from django.db import connection
 
 from laafi.accounts.tests.factories import OperatorFactory
 from laafi.alerts.tasks import send_outage_alerts
 from laafi.alerts.tests.outages import start_outage
+from laafi.core.tests.concurrency import call_concurrently
 
 REFUSED_ADDRESS = "refused@example.org"
 
@@ -78,14 +77,9 @@ def test_refused_digest_is_retried_after_15_minutes(
 
 
 def test_concurrent_workers_send_one_mail(transactional_db, atm, operator, start_smtp_server):
-    def run_task(_):
-        send_outage_alerts()
-        connection.close()
-
     start_outage(atm)
     recipients = start_smtp_server()
 
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(run_task, range(4)))
+    call_concurrently(send_outage_alerts, call_count=4)
 
     assert recipients == [operator.email]

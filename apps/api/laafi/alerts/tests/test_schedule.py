@@ -8,9 +8,9 @@ from laafi.alerts.tasks import send_outage_alerts
 from laafi.alerts.tests.outages import report_fault, start_outage
 from laafi.atms.models import Atm
 from laafi.atms.tests.factories import AtmFactory
+from laafi.core.tests.query_counts import count_queries
 from laafi.moderation.blocks import block_device
 from laafi.operations.services import record_intervention
-from laafi.operations.tests.query_counts import count_queries
 
 pytestmark = pytest.mark.usefixtures("now", "operator")
 

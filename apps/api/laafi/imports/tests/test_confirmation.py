@@ -1,12 +1,11 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from laafi.atms.models import Atm
 from laafi.banks.models import Bank
+from laafi.core.tests.concurrency import call_concurrently
+from laafi.core.tests.query_counts import count_queries
 from laafi.imports.candidates import Candidate
 from laafi.imports.services import import_candidates
 from laafi.imports.tests.api_calls import (
@@ -42,16 +41,11 @@ def test_repeated_confirmation_creates_nothing(admin_client, ready_candidates):
 
 @pytest.mark.usefixtures("transactional_db")
 def test_concurrent_confirmations_create_one_atm():
-    def import_in_thread(candidate):
-        try:
-            return import_candidates(candidates=[candidate]).created_count
-        finally:
-            connection.close()
+    candidates = [Candidate(**create_candidate())]
 
-    with ThreadPoolExecutor(4) as executor:
-        created_counts = executor.map(import_in_thread, [Candidate(**create_candidate())] * 4)
+    results = call_concurrently(lambda: import_candidates(candidates=candidates), call_count=4)
 
-    assert sorted(created_counts) == [0, 0, 0, 1]
+    assert sorted(result.created_count for result in results) == [0, 0, 0, 1]
 
 
 def test_imported_atm_appears_in_a_cached_public_list(admin_client, anonymous_client):
@@ -113,9 +107,9 @@ def test_only_an_import_that_creates_atms_publishes_an_event(published_events, a
 
 def count_import_queries(client, *, bank_name, row_count):
     text = format_csv([HEADER, *create_grid_rows(row_count)]).replace("BOA", bank_name)
-    with CaptureQueriesContext(connection) as queries:
-        confirm_import(client, *upload_file(client, text.encode()).json()["candidates"])
-    return len(queries)
+    return count_queries(
+        lambda: confirm_import(client, *upload_file(client, text.encode()).json()["candidates"])
+    )
 
 
 @pytest.mark.usefixtures("atm", "ready_candidates")

@@ -115,7 +115,7 @@ def test_gab_column_can_hold_the_name():
     assert parse_candidate(b"GAB;Lat;Lon\nGounghin;12.36;-1.55").name == "Gounghin"
 
 
-def test_type_column_tells_branches_from_atms():
+def test_type_column_distinguishes_branches_from_atms():
     content = b"Type;GAB;Lat;Lon\nAgence;;12;-1\nAgence;Oui;12;-1\nGAB;;12;-1"
 
     assert [row.is_branch for row in parse_file(content).candidates] == [True, False, False]

@@ -103,6 +103,13 @@ def test_unblocked_device_can_report(admin_client, device_client, report, atm):
     admin_client.delete(f"{BLOCKS_PATH}/{block_id}")
 
     assert post_report(device_client, atm).status_code == 201
+
+
+def test_unblocked_device_leaves_the_list(admin_client, report):
+    block_id = post_block(admin_client, report).json()["id"]
+
+    admin_client.delete(f"{BLOCKS_PATH}/{block_id}")
+
     assert admin_client.get(BLOCKS_PATH).json() == []
 
 

@@ -1,9 +1,8 @@
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from laafi.core.tests.query_counts import count_queries
 from laafi.moderation.selectors import Queue, count_pending_comments
 from laafi.moderation.tests.api_calls import list_comment_texts, list_queue, post_block, post_review
 from laafi.moderation.tests.factories import CommentFactory, FlagFactory
@@ -126,11 +125,9 @@ def test_list_exposes_no_device_id(admin_client, add_row_to_each_list, device_id
 
 @pytest.mark.parametrize("path", LIST_PATHS)
 def test_query_count_is_independent_of_row_count(admin_client, add_row_to_each_list, path):
-    def count_queries(*, added_row_count):
+    def count_list_queries(*, added_row_count):
         for _ in range(added_row_count):
             add_row_to_each_list()
-        with CaptureQueriesContext(connection) as queries:
-            admin_client.get(path)
-        return len(queries)
+        return count_queries(lambda: admin_client.get(path))
 
-    assert count_queries(added_row_count=1) == count_queries(added_row_count=4)
+    assert count_list_queries(added_row_count=1) == count_list_queries(added_row_count=4)

@@ -3,7 +3,7 @@ import uuid
 import pytest
 
 from laafi.atms.tests.factories import AtmFactory
-from laafi.operations.tests.query_counts import count_queries
+from laafi.core.tests.query_counts import count_queries
 from laafi.reports.tests.factories import (
     InterventionFactory,
     ReportFactory,

@@ -8,7 +8,6 @@ from laafi.atms.selectors import get_atm
 from laafi.atms.services import increment_list_revision
 from laafi.banks.models import Bank
 from laafi.realtime.events import Event, publish_event
-from laafi.reports.transitions import record_transitions
 from laafi.rules.city_bounds import check_inside_city
 from laafi.rules.selectors import get_params
 
@@ -39,11 +38,9 @@ def create_atm(*, fields: AtmFields, idempotency_key: UUID | None) -> tuple[Atm,
 
 @transaction.atomic
 def update_atm(*, atm_id: UUID, fields: AtmFields) -> Atm:
-    now = increment_list_revision()
+    increment_list_revision()
     atm = get_atm(atm_id=atm_id)
     _save_atm(atm, fields)
-    # Reports decay and expire without a transition while an ATM is retired.
-    record_transitions(atms=Atm.objects.filter(id=atm_id, active=True), now=now)
     return atm
 
 

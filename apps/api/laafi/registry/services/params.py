@@ -23,7 +23,7 @@ def update_params(*, changes: Mapping[str, float]) -> Params:
     _check_bounds_include_active_atms(params)
     params.save()
 
-    changed_ids = record_transitions(atms=Atm.objects.filter(active=True), now=now)
+    changed_ids = record_transitions(atms=Atm.objects.all(), now=now)
     publish_statuses(atm_ids=changed_ids)
     publish_event(Event.PARAMS_CHANGED)
     return params

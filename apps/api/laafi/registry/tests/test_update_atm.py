@@ -4,6 +4,7 @@ import pytest
 
 from laafi.atms.tests.factories import AtmFactory
 from laafi.banks.tests.factories import BankFactory
+from laafi.reports.tasks import record_elapsed_status_changes
 from laafi.reports.tests.api_calls import post_report
 from laafi.reports.tests.factories import ReportFactory, StatusTransitionFactory
 
@@ -80,10 +81,10 @@ def test_restored_atm_keeps_its_reports(patch_atm, anonymous_client):
     assert anonymous_client.get(f"/atms/{atm.id}").json()["state"] == "WARNING"
 
 
-def test_restore_records_the_expiry_that_happened_during_retirement(patch_atm):
+def test_history_of_a_retired_atm_records_expiry(db):
     atm = StatusTransitionFactory(atm__active=False, state="ERROR").atm
 
-    patch_atm(atm, active=True)
+    record_elapsed_status_changes()
 
     assert atm.transitions.latest("id").state == "OK"
 
