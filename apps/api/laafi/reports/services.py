@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 
 from laafi.accounts.models import Profile
+from laafi.accounts.permissions import check_device_not_blocked
 from laafi.atms.models import Atm
 from laafi.atms.selectors import check_atm_active, get_atm
 from laafi.atms.services import increment_list_revision
@@ -43,8 +44,7 @@ def submit_report(
 
     if _is_replay(report, device_id, idempotency_key):
         return ReportOutcome(is_replay=True, cooldown_seconds=remaining_seconds)
-    if profile.blocked_at is not None:
-        raise ApiError(ErrorCode.DEVICE_BLOCKED, "The device in X-Device-Id is blocked")
+    check_device_not_blocked(profile)
     check_atm_active(get_atm(atm_id=report.atm_id))
     if remaining_seconds > 0:
         raise ApiError(

@@ -1,7 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
-
-from django.conf import settings
-from django.db import connection
+from laafi.core.tests.concurrency import call_concurrently
 
 
 def post_report(client, atm, *, idempotency_key=None, **fields):
@@ -10,12 +7,5 @@ def post_report(client, atm, *, idempotency_key=None, **fields):
 
 
 def collect_concurrent_status_codes(send_request, *, request_count):
-    def get_status_code(_):
-        try:
-            return send_request().status_code
-        finally:
-            connection.close()
-
-    # The test's own thread holds one connection of the pool.
-    with ThreadPoolExecutor(settings.DATABASE_POOL_SIZE - 1) as executor:
-        return sorted(executor.map(get_status_code, range(request_count)))
+    responses = call_concurrently(send_request, call_count=request_count)
+    return sorted(response.status_code for response in responses)

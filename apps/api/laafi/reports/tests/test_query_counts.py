@@ -1,7 +1,6 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from laafi.core.tests.query_counts import count_queries
 from laafi.reports.tasks import record_elapsed_status_changes
 from laafi.reports.tests.api_calls import post_report
 from laafi.reports.tests.factories import ReportFactory, StatusTransitionFactory
@@ -16,15 +15,13 @@ OPERATIONS = {
 
 @pytest.mark.parametrize("name", OPERATIONS)
 def test_query_count_is_independent_of_row_count(create_device_client, atm, name):
-    def count_queries(*, added_row_count):
+    def count_operation_queries(*, added_row_count):
         ReportFactory.create_batch(added_row_count)
         ReportFactory.create_batch(added_row_count, atm=atm, comment="Vide", fault_reason="no_cash")
         StatusTransitionFactory.create_batch(added_row_count, atm=atm)
-        with CaptureQueriesContext(connection) as queries:
-            OPERATIONS[name](create_device_client(), atm)
-        return len(queries)
+        return count_queries(lambda: OPERATIONS[name](create_device_client(), atm))
 
     # The first call creates the Params row, the throttle counter and the cached list.
     OPERATIONS[name](create_device_client(), atm)
 
-    assert count_queries(added_row_count=1) == count_queries(added_row_count=12)
+    assert count_operation_queries(added_row_count=1) == count_operation_queries(added_row_count=12)
