@@ -10,7 +10,8 @@ const SOURCE_DIRECTORY = "./apps/mobile/src";
 // A feature imports only from lower layers. Features that are not listed form the top layer.
 const FEATURE_LAYERS = [
   ["atms", "auth"],
-  ["map", "reports"],
+  ["reports"],
+  ["map"],
   ["banks", "photos", "moderation"],
 ];
 
