@@ -57,6 +57,15 @@ def test_void_publishes_the_new_status(published_events, admin_client, report, a
     assert (name, payload["atm_id"], payload["state"]) == ("atm:status", str(atm.id), "OK")
 
 
+def test_void_publishes_every_atm_of_the_device(published_events, admin_client, report, device_id):
+    other_report = ReportFactory(device_user_id=device_id, kind="working")
+
+    post_block(admin_client, report, void_reports=True)
+
+    published_ids = {payload["atm_id"] for _, payload in published_events}
+    assert published_ids == {str(report.atm_id), str(other_report.atm_id)}
+
+
 def test_void_records_a_transition(admin_client, device_client, atm):
     post_report(device_client, atm)
 

@@ -30,6 +30,14 @@ def test_deleted_comment_leaves_the_pending_queue(device_client, own_comment):
     assert count_pending_comments() == 0
 
 
+def test_delete_removes_the_flags(device_client, own_comment):
+    FlagFactory(report=own_comment)
+
+    device_client.delete(f"/comments/{own_comment.id}")
+
+    assert not own_comment.flags.exists()
+
+
 def test_another_device_cannot_delete_the_comment(device_client, comment, atm):
     response = device_client.delete(f"/comments/{comment.id}")
 

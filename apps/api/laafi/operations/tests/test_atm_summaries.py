@@ -49,7 +49,9 @@ def test_admin_lists_the_selected_bank(admin_client, atm):
         pytest.param({8: "ERROR"}, 1, 12, id="change not recorded yet: since now"),
     ],
 )
-def test_state_since(operator_client, bank, now, states_by_hour, fault_count, expected_hour):
+def test_state_since_is_the_start_of_the_current_state(
+    operator_client, bank, now, states_by_hour, fault_count, expected_hour
+):
     atm = AtmFactory(bank=bank, created_at=now.replace(hour=1))
     ReportFactory.create_batch(fault_count, atm=atm)
     for hour, state in states_by_hour.items():

@@ -54,6 +54,12 @@ def test_rename_updates_the_cached_public_list(admin_client, bank):
     assert admin_client.get("/atms").json()["banks"][0]["name"] == "Vista Bank"
 
 
+def test_rename_publishes_atms_changed(published_events, admin_client, bank):
+    admin_client.patch(f"/admin/banks/{bank.id}", {"name": "Vista Bank"})
+
+    assert published_events == [("atms:changed", {})]
+
+
 def test_rename_keeps_the_short_name(admin_client, bank):
     response = admin_client.patch(f"/admin/banks/{bank.id}", {"name": "Vista Bank"})
 

@@ -116,6 +116,16 @@ def test_decay_invalidates_the_etag(anonymous_client, atm, now, time_machine):
     assert revalidate_list(anonymous_client, first_response).json()["atms"][0]["state"] == "OK"
 
 
+def test_expiry_invalidates_the_etag(anonymous_client, atm, now, time_machine):
+    ReportFactory(atm=atm, created_at=now - timedelta(hours=9))
+    ReportFactory(atm=atm)
+    first_response = anonymous_client.get("/atms")
+
+    time_machine.shift(timedelta(hours=1))
+
+    assert revalidate_list(anonymous_client, first_response).json()["atms"][0]["score"] == 1
+
+
 def test_cached_list_costs_one_query(anonymous_client, atm, django_assert_num_queries):
     anonymous_client.get("/atms")
 

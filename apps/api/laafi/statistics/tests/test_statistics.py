@@ -59,7 +59,9 @@ def get_statistics(operator_client):
         pytest.param([(15, 9, "ERROR")], [1, 1, 1, 1, 1, 1, 0.75], id="today ends now"),
     ],
 )
-def test_daily_availability(create_history, get_statistics, events, expected):
+def test_daily_availability_is_the_share_of_time_outside_error(
+    create_history, get_statistics, events, expected
+):
     create_history(*events)
 
     assert [day["availability"] for day in get_statistics()["days"]] == expected
@@ -99,7 +101,9 @@ def test_other_period_is_refused(get_statistics):
         pytest.param([(5, 0, "ERROR"), (9, 0, "OK")], 0, id="ended as the period starts"),
     ],
 )
-def test_outage_count(create_history, get_statistics, events, expected):
+def test_outage_count_is_the_number_of_error_intervals(
+    create_history, get_statistics, events, expected
+):
     create_history(*events)
 
     assert get_statistics()["outage_count"] == expected
@@ -121,7 +125,9 @@ def test_outage_count(create_history, get_statistics, events, expected):
         pytest.param([(10, 1, "ERROR"), (10, 2, SERVICED), (10, 9, SERVICED)], 3600, id="twice"),
     ],
 )
-def test_servicing_delay(create_history, get_statistics, events, expected_seconds):
+def test_servicing_delay_starts_at_the_first_error(
+    create_history, get_statistics, events, expected_seconds
+):
     create_history(*events)
 
     assert get_statistics()["median_servicing_seconds"] == expected_seconds

@@ -105,6 +105,15 @@ def test_retry_with_a_correction_updates_the_first_suggestion(device_client):
     assert Suggestion.objects.get().note == "Marché"
 
 
+def test_retry_does_not_update_a_reviewed_suggestion(now, device_client):
+    post_suggestion(device_client, RETRY_HEADERS, note="Marche")
+    Suggestion.objects.update(reviewed_at=now)
+
+    post_suggestion(device_client, RETRY_HEADERS, note="Marché")
+
+    assert Suggestion.objects.get().note == "Marche"
+
+
 def test_retry_of_the_fifth_suggestion_succeeds(device_client, device_id):
     SuggestionFactory.create_batch(4, device_user_id=device_id)
     post_suggestion(device_client, RETRY_HEADERS)
