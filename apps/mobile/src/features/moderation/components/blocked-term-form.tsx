@@ -1,18 +1,17 @@
+import type { BlockedTermRequest } from "@laafi/api-types";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/shared/components/ui/button";
-import { DiscardGuard } from "@/shared/components/ui/discard-guard";
 import { FormTextField } from "@/shared/components/ui/form-text-field";
 import { InlineError } from "@/shared/components/ui/inline-error";
+import type { ApiForm } from "@/shared/lib/use-api-form";
 
-import { useBlockedTermForm } from "../lib/use-blocked-term-form";
-
-export function BlockedTermForm(): ReactNode {
+export function BlockedTermForm(props: ApiForm<BlockedTermRequest>): ReactNode {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, errorMessage } = useBlockedTermForm();
+  const { form, submit, isSubmitting, errorMessage } = props;
   return (
     <View className="gap-3 py-3">
       <FormTextField
@@ -32,7 +31,6 @@ export function BlockedTermForm(): ReactNode {
         isLoading={isSubmitting}
         onPress={submit}
       />
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { BlockedTerm } from "@laafi/api-types";
 import { useQuery } from "@tanstack/react-query";
 import ListX from "lucide-react-native/icons/list-x";
 import Trash from "lucide-react-native/icons/trash";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
@@ -14,10 +14,9 @@ import { QueryContent } from "@/shared/components/ui/query-content";
 import { showSuccessToast } from "@/shared/lib/toast";
 import { useRefreshControl } from "@/shared/lib/use-refresh-control";
 
-import { BlockedTermForm } from "./blocked-term-form";
 import { blockedTermsQuery, removeBlockedTerm } from "../services/admin";
 
-export function BlockedTermList(): ReactNode {
+export function BlockedTermList({ header }: { header: ReactElement }): ReactNode {
   const { t } = useTranslation();
   const query = useQuery(blockedTermsQuery);
   const refreshControl = useRefreshControl(query.refetch);
@@ -47,7 +46,7 @@ export function BlockedTermList(): ReactNode {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerClassName="grow px-5 pb-6"
-            ListHeaderComponent={BlockedTermForm}
+            ListHeaderComponent={header}
             ListEmptyComponent={<EmptyState icon={ListX} message={t("moderation.terms.empty")} />}
           />
         )}

@@ -126,7 +126,7 @@ test("unblocks a device whose report is detached", async () => {
   standInServer.respondWith("DELETE /admin/moderation/blocks/{id}", () => void blocks.pop());
   await openTab("Blocks");
 
-  await userEvent.press(await screen.findByRole("button", { name: /^Unblock, Phone blocked/ }));
+  await pressButton(/^Unblock, Phone blocked/);
   await pressButton("Unblock the phone");
 
   expect(await screen.findByText("No blocked phones.")).toBeOnTheScreen();
@@ -167,6 +167,18 @@ describe("blocked terms", () => {
 
     expect(await screen.findByRole("alert")).toHaveTextContent("This term is already blocked.");
     expect(screen.getByLabelText("Word or phrase")).toHaveDisplayValue("Loterie");
+  });
+
+  test("keeps a half-typed term across a change of tab", async () => {
+    serveQueue();
+    standInServer.respondWith("GET /admin/moderation/terms", []);
+    await openTab("Terms");
+    await userEvent.paste(await screen.findByLabelText("Word or phrase"), "lote");
+
+    await userEvent.press(screen.getByRole("tab", { name: "Reports" }));
+    await userEvent.press(screen.getByRole("tab", { name: "Terms" }));
+
+    expect(await screen.findByLabelText("Word or phrase")).toHaveDisplayValue("lote");
   });
 
   test("removes a term after confirmation", async () => {
