@@ -1,9 +1,10 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import * as Location from "expo-location";
-import { Linking, RefreshControl } from "react-native";
+import { FlatList, Linking, RefreshControl } from "react-native";
 
 import { MINUTE_MS } from "@/shared/lib/time";
 import { GRAND_MARCHE } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -93,7 +94,7 @@ test("loads the list on Retry after a server error", async () => {
   await waitForLiveConnection();
   restoreRoute();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Coris Larlé")).toBeVisible();
 });
@@ -106,4 +107,15 @@ test("refetches on pull-to-refresh", async () => {
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(await screen.findByText("Coris Larlé")).toBeVisible();
+});
+
+test("returns to the nearest ATM when a filter changes", async () => {
+  standInServer.addAtm({ name: "Zogona" });
+  await renderApp("/nearby");
+  await screen.findByText("Zogona");
+  const scrollToOffset = jest.spyOn(screen.UNSAFE_getByType(FlatList).instance, "scrollToOffset");
+
+  await userEvent.press(screen.getByRole("checkbox", { name: "Working only" }));
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });

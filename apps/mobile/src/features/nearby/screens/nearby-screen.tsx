@@ -2,7 +2,15 @@ import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Settings from "lucide-react-native/icons/settings";
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,7 +21,7 @@ import { FilterBar } from "@/features/atms/components/filter-bar";
 import { OutsideCityBanner } from "@/features/atms/components/outside-city-banner";
 import { openAtmDetail } from "@/features/atms/lib/navigation";
 import { useAtmList, useBanksById } from "@/features/atms/lib/use-atm-data";
-import { useFilteredAtms } from "@/features/atms/lib/use-filters";
+import { useFilteredAtms, useFilters } from "@/features/atms/lib/use-filters";
 import { refreshAtms } from "@/features/atms/services/refresh";
 import { Button } from "@/shared/components/ui/button";
 import { IconButton } from "@/shared/components/ui/icon-button";
@@ -56,6 +64,13 @@ export function NearbyScreen(): ReactNode {
   const hasAtms = Boolean(useAtmList().data?.atms.length);
   const [query, setQuery] = useState("");
   const rows = useNearbyRows(useDeferredValue(query));
+  const filters = useFilters();
+  const listRef = useRef<FlatList<NearbyRow>>(null);
+
+  // The list would keep its offset, and hide the nearest matches above it.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
@@ -74,6 +89,7 @@ export function NearbyScreen(): ReactNode {
       </View>
       <FilterBar />
       <FlatList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.atm.id}
         renderItem={renderRow}
