@@ -1,28 +1,28 @@
-import type { Page } from "@playwright/test";
-
-import type { AtmState } from "@laafi/api-types";
+import type { Atm } from "@laafi/api-types";
 
 import { captureState, GRAND_MARCHE } from "./harness";
+import { clickButton } from "../e2e/acceptance/actions";
 import type { ApiServer } from "../e2e/harness/api-server";
 
 const LONG_NAME =
   "Banque Commerciale du Burkina, agence principale de l’avenue Kwame Nkrumah, nord";
 const COMMENT = "Écran noir, « hors service » 😕";
 
-function createPathFinder(state: AtmState) {
-  return async (api: ApiServer) =>
-    `/atm/${(await api.fetchAtmList()).atms.find((atm) => atm.state === state)?.id}`;
+function createPathFinder(isMatch: (atm: Atm) => boolean) {
+  return async (api: ApiServer) => `/atm/${(await api.fetchAtmList()).atms.find(isMatch)?.id}`;
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).click();
-}
-
-const brokenAtm = { path: createPathFinder("ERROR"), position: GRAND_MARCHE };
+const brokenAtm = {
+  path: createPathFinder(({ name }) => name === "Ecobank Place de la Nation"),
+  position: GRAND_MARCHE,
+};
 
 captureState("error", { ...brokenAtm, allVariants: true });
-captureState("warning", { path: createPathFinder("WARNING") });
-captureState("ok", { path: createPathFinder("OK") });
+captureState("warning", { path: createPathFinder(({ state }) => state === "WARNING") });
+captureState("ok", {
+  path: createPathFinder((atm) => atm.state === "OK" && atm.last_report_kind === "working"),
+});
+captureState("no-comments", { path: createPathFinder((atm) => atm.last_report_at === null) });
 captureState("unknown", { path: "/atm/00000000-0000-4000-8000-000000000000" });
 captureState("loading", { ...brokenAtm, intercept: { "/atms/*": "pending" } });
 captureState("server-error", { ...brokenAtm, intercept: { "/atms/*": "server_error" } });
@@ -46,7 +46,7 @@ captureState("report-fault", {
   ...brokenAtm,
   allVariants: true,
   steps: async ({ page, t }) => {
-    await pressButton(page, t.reports.action.fault);
+    await clickButton(page, t.reports.action.fault);
     await page.getByRole("radio", { name: t.atms.faultReason.no_cash }).click();
   },
 });
@@ -54,9 +54,9 @@ captureState("report-fault", {
 captureState("report-too-long", {
   ...brokenAtm,
   steps: async ({ page, t }) => {
-    await pressButton(page, t.reports.action.working);
+    await clickButton(page, t.reports.action.working);
     await page.getByRole("textbox").fill("Retrait réussi, sans attente. ".repeat(10));
-    await pressButton(page, t.reports.send);
+    await clickButton(page, t.reports.send);
   },
 });
 
@@ -64,9 +64,9 @@ captureState("report-no-connection", {
   ...brokenAtm,
   intercept: { "/reports": "offline" },
   steps: async ({ page, t }) => {
-    await pressButton(page, t.reports.action.fault);
+    await clickButton(page, t.reports.action.fault);
     await page.getByRole("textbox").fill(COMMENT);
-    await pressButton(page, t.reports.send);
+    await clickButton(page, t.reports.send);
     await page.getByRole("alert").waitFor();
   },
 });
@@ -74,14 +74,14 @@ captureState("report-no-connection", {
 captureState("report-discard", {
   ...brokenAtm,
   steps: async ({ page, t }) => {
-    await pressButton(page, t.reports.action.fault);
+    await clickButton(page, t.reports.action.fault);
     await page.getByRole("textbox").fill(COMMENT);
-    await pressButton(page, t.common.cancel);
+    await clickButton(page, t.common.cancel);
   },
 });
 
 captureState("visit-question", {
-  path: createPathFinder("OK"),
+  path: createPathFinder(({ state }) => state === "OK"),
   steps: async ({ page, t }) => {
     const visit = { atmId: page.url().split("/").at(-1), startedAt: Date.now() - 600_000 };
     const storedVisit = JSON.stringify({ version: 1, state: { visit } });
@@ -95,9 +95,9 @@ captureState("toast-and-cooldown", {
   ...brokenAtm,
   allVariants: true,
   steps: async ({ page, t }) => {
-    await pressButton(page, t.reports.action.fault);
+    await clickButton(page, t.reports.action.fault);
     await page.getByRole("textbox").fill(COMMENT);
-    await pressButton(page, t.reports.send);
+    await clickButton(page, t.reports.send);
     await page.getByRole("status").waitFor();
   },
 });
@@ -110,8 +110,7 @@ const busyAtm = {
       await api.createReport({ atm_id: atm.id, comment: COMMENT, minutesAgo: 20 * index });
     }
   },
-  path: async (api: ApiServer) =>
-    `/atm/${(await api.fetchAtmList()).atms.find((atm) => atm.name === LONG_NAME)?.id}`,
+  path: createPathFinder(({ name }) => name === LONG_NAME),
 };
 
 captureState("long-name", { ...busyAtm, allVariants: true });

@@ -4,8 +4,8 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAtmList, useStaleCause } from "@/features/atms/lib/use-atm-data";
 import { toggleFavorite, useFavorites } from "@/features/atms/lib/use-filters";
+import { useStaleSince } from "@/features/atms/lib/use-stale-since";
 import { IconButton } from "@/shared/components/ui/icon-button";
 import { playHaptic } from "@/shared/lib/haptics";
 import { getServerNow } from "@/shared/lib/server-clock";
@@ -15,14 +15,13 @@ import { shareAtm } from "../lib/share-atm";
 export function HeaderActions({ atm }: { atm: Atm }): ReactNode {
   const { t } = useTranslation();
   const isFavorite = useFavorites((favorites) => favorites.atmIds.includes(atm.id));
-  const staleCause = useStaleCause();
-  const { dataUpdatedAt } = useAtmList();
+  const staleSince = useStaleSince();
   return (
     <>
       <IconButton
         icon={Share2}
         label={t("atmDetail.share")}
-        onPress={() => shareAtm(atm, staleCause ? dataUpdatedAt : getServerNow())}
+        onPress={() => shareAtm(atm, staleSince ?? getServerNow())}
       />
       <IconButton
         icon={Star}

@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { EvidenceLine } from "@/features/atms/components/evidence-line";
 import { getLatestEvent } from "@/features/atms/lib/evidence";
-import { Badge } from "@/shared/components/ui/badge";
 import { Card } from "@/shared/components/ui/card";
 import { SkeletonBlock, SkeletonGroup } from "@/shared/components/ui/skeleton";
 import { STATE_STYLES, StateGlyph } from "@/shared/components/ui/state-glyph";
@@ -14,6 +13,7 @@ import { formatAge } from "@/shared/lib/format";
 import { useServerNow } from "@/shared/lib/server-clock";
 
 import { AlternativeRow } from "./alternative-row";
+import { FaultReasonBadges } from "./fault-reason-badges";
 import { Timeline } from "./timeline";
 
 type StatusCardProps = { atm: Atm; detail: AtmDetail | undefined; isDetailLoading: boolean };
@@ -23,7 +23,6 @@ export function StatusCard({ atm, detail, isDetailLoading }: StatusCardProps): R
   const now = useServerNow();
   // After a servicing, the evidence line no longer gives the time of the last report.
   const isServicingLatest = getLatestEvent(atm, now)?.kind === "serviced";
-  const faultReasons = detail?.fault_reasons ?? [];
 
   return (
     <Card className="px-[18px]">
@@ -45,21 +44,10 @@ export function StatusCard({ atm, detail, isDetailLoading }: StatusCardProps): R
             )}
           </View>
         </View>
-        {faultReasons.length > 0 && (
-          <View className="flex-row flex-wrap gap-1.5">
-            {faultReasons.map(({ reason, count }) => (
-              <Badge
-                key={reason}
-                tone="muted"
-                label={t("atmDetail.faultReason", {
-                  count,
-                  reason: t(`atms.faultReason.${reason}`),
-                })}
-              />
-            ))}
-          </View>
+        {detail && (
+          <FaultReasonBadges reasons={detail.fault_reasons} servicedAt={atm.last_reset_at} />
         )}
-        {detail && <Timeline detail={detail} />}
+        {detail && <Timeline detail={detail} currentState={atm.state} />}
         {isDetailLoading && (
           <SkeletonGroup>
             <SkeletonBlock className="h-10 rounded-sm" />

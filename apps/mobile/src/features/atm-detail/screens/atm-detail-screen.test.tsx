@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Linking, Platform, Share } from "react-native";
 
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -123,7 +124,7 @@ test("shares the name, state, time and position as text", async () => {
   jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await renderDetail(standInServer.addAtm({ name: "UBA <Pissy>", faultCount: 2 }));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Share" }));
+  await pressButton("Share");
 
   expect(Share.share).toHaveBeenCalledWith({
     message: expect.stringMatching(
@@ -135,7 +136,7 @@ test("shares the name, state, time and position as text", async () => {
 test("hands the coordinates and an escaped name to the maps app", async () => {
   await renderDetail(standInServer.addAtm({ name: "A&B (nord)", lat: 12.36, lon: -1.52 }));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Open in maps app" }));
+  await pressButton("Open in maps app");
 
   expect(Linking.openURL).toHaveBeenCalledWith(
     Platform.select({
@@ -149,7 +150,7 @@ test("says when no maps app is installed", async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("No activity found"));
   await renderDetail(standInServer.addAtm());
 
-  await userEvent.press(await screen.findByRole("button", { name: "Open in maps app" }));
+  await pressButton("Open in maps app");
 
   expect(await screen.findByText("No maps app is installed.")).toBeVisible();
 });

@@ -41,7 +41,7 @@ export function AtmDetailScreen(): ReactNode {
             {detail?.photo_url ? <AtmPhoto photoUrl={detail.photo_url} atmName={atm.name} /> : null}
           </View>
           <SectionTitle title={t("atmDetail.comments.title")} />
-          <CommentList query={detailQuery} />
+          <CommentList atm={atm} query={detailQuery} />
         </DetailLayout>
       ) : (
         <Screen>

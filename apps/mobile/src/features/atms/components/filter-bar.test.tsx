@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -22,17 +23,17 @@ test("Working only hides an ATM in WARNING", async () => {
 });
 
 test("the bank filter keeps the chosen bank's ATMs", async () => {
-  await userEvent.press(screen.getByRole("button", { name: "Banks" }));
+  await pressButton("Banks");
   await userEvent.press(await screen.findByRole("checkbox", { name: "Coris" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Show 1 ATM" }));
+  await pressButton("Show 1 ATM");
 
   expect(await findAtmNames()).toEqual(["GAB Larlé"]);
 });
 
 test("the favourites filter keeps starred ATMs", async () => {
   await userEvent.press(screen.getByText("GAB Pissy"));
-  await userEvent.press(await screen.findByRole("button", { name: "Add to favourites" }));
-  await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  await pressButton("Add to favourites");
+  await pressButton("Back");
 
   await userEvent.press(await screen.findByRole("checkbox", { name: "Favourites only" }));
 

@@ -5,7 +5,7 @@ import { queryClient } from "@/shared/lib/api/query-client";
 import { SECOND_MS } from "@/shared/lib/time";
 
 import { ATM_DETAIL_KEY } from "./atm-detail";
-import { applyStatusEvents } from "./atm-list";
+import { applyStatusEvents, ATM_LIST_KEY } from "./atm-list";
 import { refreshAtms } from "./refresh";
 import type { StatusEvent } from "../lib/status-events";
 
@@ -49,14 +49,24 @@ export function connectLiveUpdates(): () => void {
     }, Math.random() * MAX_REFRESH_JITTER_MS);
   }
 
+  // Events sent while the socket was closed are lost. A fetch in progress can predate them, but
+  // cancelling it would delay the list on a slow connection, so a second one follows it.
+  async function recoverMissedEvents(): Promise<void> {
+    const wasFetching = queryClient.isFetching({ queryKey: ATM_LIST_KEY }) > 0;
+    await refreshAtms({ cancelRefetch: false });
+    const hasSucceeded = queryClient.getQueryState(ATM_LIST_KEY)?.status === "success";
+    if (wasFetching && hasSucceeded && socket.connected) {
+      await queryClient.invalidateQueries({ queryKey: ATM_LIST_KEY }, { cancelRefetch: false });
+    }
+  }
+
   socket.on("atm:status", (event) => {
     pendingEvents.push(event);
     batchTimer ??= setTimeout(flushEvents, EVENT_BATCH_WINDOW_MS);
   });
   socket.on("atms:changed", scheduleRefresh);
   socket.on("params:changed", scheduleRefresh);
-  // Events sent while the socket was closed are lost. A fetch in progress recovers them too.
-  socket.on("connect", () => void refreshAtms({ cancelRefetch: false }));
+  socket.on("connect", () => void recoverMissedEvents());
 
   return () => {
     clearTimeout(batchTimer);

@@ -7,7 +7,8 @@ import { BankAvatar } from "@/features/atms/components/bank-avatar";
 import { EvidenceLine } from "@/features/atms/components/evidence-line";
 import { openAtmDetail } from "@/features/atms/lib/navigation";
 import type { Recommendation } from "@/features/atms/lib/recommendation";
-import { useAtmList, useBanksById, useStaleCause } from "@/features/atms/lib/use-atm-data";
+import { useBanksById } from "@/features/atms/lib/use-atm-data";
+import { useStaleSince } from "@/features/atms/lib/use-stale-since";
 import { openInMapsApp } from "@/features/atms/lib/visit";
 import { IconButton } from "@/shared/components/ui/icon-button";
 import { Typography } from "@/shared/components/ui/typography";
@@ -18,15 +19,14 @@ import { joinDetails } from "@/shared/lib/text";
 export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNode {
   const { t } = useTranslation();
   const bank = useBanksById().get(atm.bank_id);
-  const { dataUpdatedAt } = useAtmList();
-  const isStale = useStaleCause() !== null;
+  const staleSince = useStaleSince();
   const now = useServerNow();
 
   return (
     <View className="gap-2 p-4">
       <Typography role="heading" variant="tab" color="muted">
-        {isStale
-          ? t("map.card.recommendedAt", { time: formatCalendarTime(dataUpdatedAt, now) })
+        {staleSince
+          ? t("map.card.recommendedAt", { time: formatCalendarTime(staleSince, now) })
           : t("map.card.recommended")}
       </Typography>
       <View className="flex-row items-center gap-2">

@@ -28,6 +28,7 @@ export const atms: typeof french = {
   count_other: "{{count}} ATMs",
   empty: "No cash machines registered yet.",
   suggest: "Suggest a missing ATM",
+  slowRefresh: "Slow network · Last updated {{time}}",
   outsideCity: "Only Ouagadougou is covered.",
   openInMapsApp: "Open in maps app",
   noMapsApp: "No maps app is installed.",

@@ -43,7 +43,7 @@ export const map: typeof french = {
     pickHint: "Move the map to put the pin on the ATM.",
     confirm: "Use this point",
     useMine: "Use my position",
-    unavailable: "Your position was not found. Enable location, then try again.",
+    unavailable: "No precise position. Turn on precise location, then try again outdoors.",
     required: "Pick a point on the map.",
     invalidLatitude: "Latitude must be a number, such as 12.3714.",
     invalidLongitude: "Longitude must be a number, such as -1.5197.",

@@ -26,6 +26,7 @@ export const atms = {
   count_other: "{{count}} GAB",
   empty: "Aucun distributeur enregistré pour le moment.",
   suggest: "Proposer un GAB manquant",
+  slowRefresh: "Réseau lent · Dernière mise à jour {{time}}",
   outsideCity: "Seule la ville de Ouagadougou est couverte.",
   openInMapsApp: "Ouvrir dans l’application de cartes",
   noMapsApp: "Aucune application de cartes n’est installée.",

@@ -10,7 +10,7 @@ export const map = {
     loading: "Chargement des GAB…",
     recommended: "GAB conseillé près de vous",
     recommendedAt: "GAB conseillé {{time}}",
-    nothingToRecommend: "Aucun GAB à conseiller : tous ont eu une panne signalée récemment.",
+    nothingToRecommend: "Aucun GAB à conseiller : tous ont récemment été signalés en panne.",
     nothingInFilters: "Aucun GAB à conseiller avec ces filtres.",
     outsideCity: "Vous êtes à {{distance}} du centre de Ouagadougou.",
     locating: "Recherche de votre position…",
@@ -30,8 +30,8 @@ export const map = {
       action: "Ouvrir les réglages",
     },
     servicesOff: {
-      message: "La localisation du téléphone est éteinte.",
-      action: "Allumer la localisation",
+      message: "La localisation du téléphone est désactivée.",
+      action: "Activer la localisation",
     },
   },
   position: {
@@ -41,7 +41,8 @@ export const map = {
     pickHint: "Déplacez la carte pour viser le GAB.",
     confirm: "Valider ce point",
     useMine: "Utiliser ma position",
-    unavailable: "Position introuvable. Activez la localisation, puis réessayez.",
+    unavailable:
+      "Position précise introuvable. Activez la localisation exacte, puis réessayez dehors.",
     required: "Choisissez un point sur la carte.",
     invalidLatitude: "La latitude doit être un nombre, comme 12,3714.",
     invalidLongitude: "La longitude doit être un nombre, comme -1,5197.",

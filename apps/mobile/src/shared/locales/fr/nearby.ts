@@ -6,7 +6,7 @@ export const nearby = {
     undetermined: "Activer la localisation pour trier par distance",
     denied: "Autoriser la localisation pour trier par distance",
     blocked: "Autoriser la localisation dans les réglages du téléphone",
-    servicesOff: "Allumer la localisation du téléphone pour trier par distance",
+    servicesOff: "Activer la localisation du téléphone pour trier par distance",
     granted: "Recherche de votre position…",
   },
 };

@@ -21,7 +21,7 @@ export const reports = {
   send: "Envoyer le signalement",
   toast: {
     thanks: "Merci ! État de ce GAB : {{state}}.",
-    recorded: "Signalement enregistré. Avec les autres avis, l’état de ce GAB est : {{state}}.",
+    recorded: "Signalement enregistré. État de ce GAB, compte tenu des autres avis : {{state}}.",
   },
   visit: {
     title: "Le GAB a-t-il fonctionné ?",
