@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/shared/lib/time";
 import { advanceTime, setOnline } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -14,8 +15,8 @@ async function renderDetail() {
 
 async function renderDetailInCooldown() {
   await renderDetail();
-  await userEvent.press(await screen.findByRole("button", { name: "Report working" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Send report" }));
+  await pressButton("Report working");
+  await pressButton("Send report");
   await screen.findByText(/Next report in/);
   await waitForLiveConnection();
 }

@@ -1,9 +1,8 @@
 import type { ReportKind } from "@laafi/api-types";
 import type { LucideIcon } from "lucide-react-native";
-import Check from "lucide-react-native/icons/check";
+import ServerCrash from "lucide-react-native/icons/server-crash";
 import Timer from "lucide-react-native/icons/timer";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,6 +14,7 @@ import { Typography } from "@/shared/components/ui/typography";
 import { formatCountdown } from "@/shared/lib/format";
 
 import { useCooldownSeconds, useIsCooldownActive } from "../lib/cooldown";
+import { REPORT_ACTIONS } from "../lib/report-actions";
 
 function DisabledReason({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
   return (
@@ -42,22 +42,21 @@ export function ReportButtons({ onPress }: { onPress: (kind: ReportKind) => void
     <>
       {isCooldownActive && <Countdown />}
       {staleCause && !isCooldownActive && (
-        <DisabledReason icon={WifiOff} message={t(`reports.disabled.${staleCause}`)} />
+        <DisabledReason
+          icon={staleCause === "offline" ? WifiOff : ServerCrash}
+          message={t(`reports.disabled.${staleCause}`)}
+        />
       )}
-      <Button
-        variant="destructive"
-        icon={X}
-        label={t("reports.action.fault")}
-        isDisabled={isDisabled}
-        onPress={() => onPress("fault")}
-      />
-      <Button
-        variant="positive"
-        icon={Check}
-        label={t("reports.action.working")}
-        isDisabled={isDisabled}
-        onPress={() => onPress("working")}
-      />
+      {REPORT_ACTIONS.map(({ kind, variant, icon }) => (
+        <Button
+          key={kind}
+          variant={variant}
+          icon={icon}
+          label={t(`reports.action.${kind}`)}
+          isDisabled={isDisabled}
+          onPress={() => onPress(kind)}
+        />
+      ))}
     </>
   );
 }

@@ -17,18 +17,21 @@ import { useReportForm } from "../lib/use-report-form";
 
 export type ReportDraft = { atm: Atm; kind: ReportKind };
 
-export function ReportSheet(props: ReportDraft & { onClose: () => void }): ReactNode {
-  const { atm, kind, onClose } = props;
+type ReportSheetProps = ReportDraft & { onClose: () => void; onSent?: () => void };
+
+export function ReportSheet({ atm, kind, onClose, onSent = onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, errorMessage } = useReportForm({
     atmId: atm.id,
     kind,
-    onSent: onClose,
+    onSent,
   });
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const isFault = kind === "fault";
 
   function requestClose(): void {
+    // Closing would not cancel the request, and would hide its failure.
+    if (isSubmitting) return;
     if (form.getValues("comment").trim() === "") onClose();
     else setIsDiscardOpen(true);
   }

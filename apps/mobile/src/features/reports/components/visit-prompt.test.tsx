@@ -1,14 +1,15 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/shared/lib/time";
-import { advanceTime, setAppState } from "@test/device";
+import { advanceTime, setAppState, setOnline } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
 async function leaveForMapsApp(durationMinutes: number) {
   await renderApp(`/atm/${standInServer.addAtm().id}`);
   await waitForLiveConnection();
-  await userEvent.press(await screen.findByRole("button", { name: "Open in maps app" }));
+  await pressButton("Open in maps app");
   setAppState("background");
   await advanceTime(durationMinutes * MINUTE_MS);
 }
@@ -46,7 +47,7 @@ test.each([
   await leaveForMapsApp(10);
   setAppState("active");
 
-  await userEvent.press(screen.getByRole("button", { name }));
+  await pressButton(name);
 
   await waitFor(() => expect(standInServer.reports[0]?.kind).toBe(expectedKind));
 });
@@ -54,10 +55,31 @@ test.each([
 test("does not ask again after a dismissal", async () => {
   await leaveForMapsApp(10);
   setAppState("active");
-  await userEvent.press(screen.getByRole("button", { name: "Dismiss" }));
+  await pressButton("Dismiss");
   setAppState("background");
 
   setAppState("active");
 
   expect(screen.queryByText("Did it work?")).not.toBeOnTheScreen();
+});
+
+describe("on a return without a network", () => {
+  beforeEach(async () => {
+    await leaveForMapsApp(0);
+    setAppState("active");
+    setOnline(false);
+    setAppState("background");
+    await advanceTime(10 * MINUTE_MS);
+    setAppState("active");
+  });
+
+  test("does not ask", () => {
+    expect(screen.queryByText("Did it work?")).not.toBeOnTheScreen();
+  });
+
+  test("asks once the network returns", async () => {
+    setOnline(true);
+
+    expect(await screen.findByText("Did it work?")).toBeVisible();
+  });
 });

@@ -1,10 +1,7 @@
 import type { Atm, ReportKind } from "@laafi/api-types";
 import { useMutation } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import Banknote from "lucide-react-native/icons/banknote";
-import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAtm } from "@/features/atms/lib/use-atm-data";
@@ -12,10 +9,13 @@ import { Button } from "@/shared/components/ui/button";
 import { IconTile } from "@/shared/components/ui/icon-tile";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { Sheet } from "@/shared/components/ui/sheet";
+import { useHasNetwork } from "@/shared/lib/api/connectivity";
 import { getErrorMessage } from "@/shared/lib/api/error-message";
 import { useIsForeground } from "@/shared/lib/use-is-foreground";
 
+import { REPORT_ACTIONS } from "../lib/report-actions";
 import { showReportToast } from "../lib/report-toast";
+import { useIdempotencyKey } from "../lib/use-idempotency-key";
 import {
   closeVisitQuestion,
   openVisitQuestionIfDue,
@@ -23,16 +23,17 @@ import {
 } from "../lib/visit-question";
 import { sendReport } from "../services/reports";
 
-const ANSWERS = [
-  { kind: "working", variant: "positive", icon: Check },
-  { kind: "fault", variant: "destructive", icon: X },
-] as const;
+/** "Yes" comes first. */
+const ANSWERS = [...REPORT_ACTIONS].reverse();
 
 function VisitSheet({ atm }: { atm: Atm }): ReactNode {
   const { t } = useTranslation();
-  const [idempotencyKey] = useState(randomUUID);
+  const getIdempotencyKey = useIdempotencyKey();
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (kind: ReportKind) => sendReport({ atm_id: atm.id, kind }, idempotencyKey),
+    mutationFn: (kind: ReportKind) => {
+      const report = { atm_id: atm.id, kind };
+      return sendReport(report, getIdempotencyKey(report));
+    },
     onSuccess: ({ state }, kind) => {
       closeVisitQuestion();
       showReportToast(kind, state);
@@ -65,12 +66,13 @@ function VisitSheet({ atm }: { atm: Atm }): ReactNode {
   );
 }
 
-/** Asks "Did it work?" when the user comes back from the maps app. */
+/** Asks "Did it work?" when the user comes back from the maps app and can send an answer. */
 export function VisitPrompt(): ReactNode {
   const isForeground = useIsForeground();
+  const hasNetwork = useHasNetwork();
   const atm = useAtm(useVisitQuestion((question) => question.atmId));
   useEffect(() => {
-    if (isForeground) openVisitQuestionIfDue();
-  }, [isForeground]);
+    if (isForeground && hasNetwork) openVisitQuestionIfDue();
+  }, [isForeground, hasNetwork]);
   return atm ? <VisitSheet atm={atm} /> : null;
 }

@@ -17,11 +17,26 @@ export const useStoredCooldown = createPersistedStore<Cooldown>({
   defaultState: { endsAt: 0 },
 });
 
+function getCooldownMinutes(): number | undefined {
+  return queryClient.getQueryData(paramsQuery.queryKey)?.cooldown_minutes;
+}
+
+function storeCooldown(remainingSeconds: number, cooldownMinutes: number | undefined): void {
+  const endsAt = getServerNow() + remainingSeconds * SECOND_MS;
+  useStoredCooldown.setState({ endsAt, cooldownMinutes });
+}
+
 export function startCooldown(remainingSeconds: number): void {
-  useStoredCooldown.setState({
-    endsAt: getServerNow() + remainingSeconds * SECOND_MS,
-    cooldownMinutes: queryClient.getQueryData(paramsQuery.queryKey)?.cooldown_minutes,
-  });
+  storeCooldown(remainingSeconds, getCooldownMinutes());
+}
+
+/** For a refusal, whose `remainingSeconds` can come from a newer `cooldown_minutes` than the cache's. */
+export async function correctCooldown(remainingSeconds: number): Promise<void> {
+  storeCooldown(remainingSeconds, undefined);
+  await queryClient.invalidateQueries({ queryKey: paramsQuery.queryKey });
+  if (queryClient.getQueryState(paramsQuery.queryKey)?.status === "success") {
+    useStoredCooldown.setState({ cooldownMinutes: getCooldownMinutes() });
+  }
 }
 
 /** The cooldown's end in server time. It moves when an admin changes `cooldown_minutes`. */

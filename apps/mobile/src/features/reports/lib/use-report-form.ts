@@ -1,6 +1,4 @@
 import type { FaultReason, ReportKind } from "@laafi/api-types";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 import { z } from "zod/v3";
 
 import { FAULT_REASONS } from "@/features/atms/lib/fault-reasons";
@@ -8,6 +6,7 @@ import { createTextSchema } from "@/shared/lib/text-schema";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
 import { showReportToast } from "./report-toast";
+import { useIdempotencyKey } from "./use-idempotency-key";
 import { sendReport } from "../services/reports";
 
 export const MAX_COMMENT_LENGTH = 280;
@@ -20,7 +19,7 @@ export function useReportForm(options: {
   onSent: () => void;
 }): ApiForm<ReportFormValues> {
   const { atmId, kind, onSent } = options;
-  const [idempotencyKey] = useState(randomUUID);
+  const getIdempotencyKey = useIdempotencyKey();
 
   return useApiForm({
     schema: z.object({
@@ -28,11 +27,10 @@ export function useReportForm(options: {
       faultReason: z.enum(FAULT_REASONS).nullable(),
     }),
     defaultValues: { comment: "", faultReason: null },
-    sendValues: ({ comment, faultReason }) =>
-      sendReport(
-        { atm_id: atmId, kind, comment: comment || null, fault_reason: faultReason },
-        idempotencyKey,
-      ),
+    sendValues: ({ comment, faultReason }) => {
+      const report = { atm_id: atmId, kind, comment: comment || null, fault_reason: faultReason };
+      return sendReport(report, getIdempotencyKey(report));
+    },
     onSuccess: ({ state }) => {
       onSent();
       showReportToast(kind, state);

@@ -3,14 +3,13 @@ import type { ReportRequest, ReportResult } from "@laafi/api-types";
 import { usePendingVisit } from "@/features/atms/lib/visit";
 import { ATM_DETAIL_KEY } from "@/features/atms/services/atm-detail";
 import { applyStatusEvents } from "@/features/atms/services/atm-list";
-import { PARAMS_KEY } from "@/features/atms/services/params";
 import { refreshAtms } from "@/features/atms/services/refresh";
 import { ApiError } from "@/shared/lib/api/api-error";
 import { fetchData } from "@/shared/lib/api/client";
 import { getDeviceHeader } from "@/shared/lib/api/device-id";
 import { queryClient } from "@/shared/lib/api/query-client";
 
-import { startCooldown } from "../lib/cooldown";
+import { correctCooldown, startCooldown } from "../lib/cooldown";
 
 function applyAcceptedReport(result: ReportResult): void {
   startCooldown(result.cooldown_seconds);
@@ -22,11 +21,10 @@ function applyAcceptedReport(result: ReportResult): void {
 }
 
 /** A refusal shows that the phone's data is out of date. */
-async function applyRefusal({ code, body }: ApiError): Promise<void> {
+function applyRefusal({ code, body }: ApiError): void {
   if (code === "atm_retired" || code === "not_found") void refreshAtms();
   if (code === "cooldown" && body?.remaining_seconds) {
-    await queryClient.invalidateQueries({ queryKey: PARAMS_KEY });
-    startCooldown(body.remaining_seconds);
+    void correctCooldown(body.remaining_seconds);
   }
 }
 
@@ -43,7 +41,7 @@ export async function sendReport(
     applyAcceptedReport(result);
     return result;
   } catch (error) {
-    if (error instanceof ApiError) await applyRefusal(error);
+    if (error instanceof ApiError) applyRefusal(error);
     throw error;
   }
 }

@@ -1,11 +1,10 @@
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { MAX_NOTE_LENGTH } from "@/features/atms/lib/limits";
 import { usePositionSchema } from "@/features/map/lib/position-schema";
 import { toPositionText, type PositionText } from "@/features/map/lib/position-text";
+import { useIdempotencyKey } from "@/features/reports/lib/use-idempotency-key";
 import type { Position } from "@/shared/lib/geo";
 import { createTextSchema } from "@/shared/lib/text-schema";
 import { showSuccessToast } from "@/shared/lib/toast";
@@ -25,7 +24,7 @@ type SuggestionForm = ApiForm<SuggestionFormValues<PositionText>, SuggestionForm
 export function useSuggestionForm(): SuggestionForm {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen("/");
-  const [idempotencyKey] = useState(randomUUID);
+  const getIdempotencyKey = useIdempotencyKey();
 
   return useApiForm({
     schema: z.object({
@@ -34,8 +33,10 @@ export function useSuggestionForm(): SuggestionForm {
       note: createTextSchema(MAX_NOTE_LENGTH),
     }),
     defaultValues: { position: toPositionText(null), bank_id: null, note: "" },
-    sendValues: ({ position, ...fields }) =>
-      sendSuggestion({ ...position, ...fields }, idempotencyKey),
+    sendValues: ({ position, ...fields }) => {
+      const suggestion = { ...position, ...fields };
+      return sendSuggestion(suggestion, getIdempotencyKey(suggestion));
+    },
     onSuccess: () => {
       showSuccessToast(t("suggestions.sent"));
       closeScreen();

@@ -1,0 +1,34 @@
+import type { ReportKind } from "@laafi/api-types";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useStaleCause } from "@/features/atms/lib/use-atm-data";
+import { Button } from "@/shared/components/ui/button";
+
+import { useIsCooldownActive } from "../lib/cooldown";
+import { REPORT_ACTIONS } from "../lib/report-actions";
+
+type InlineReportButtonsProps = { atmName: string; onPress: (kind: ReportKind) => void };
+
+/** The report buttons of one row in a list. Renders nothing while reporting is disabled. */
+export function InlineReportButtons({ atmName, onPress }: InlineReportButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const staleCause = useStaleCause();
+  if (useIsCooldownActive() || staleCause) return null;
+  return (
+    <View className="flex-row gap-2 pb-2">
+      {REPORT_ACTIONS.map(({ kind, variant }) => (
+        <View key={kind} className="flex-1">
+          <Button
+            isCompact
+            variant={variant}
+            label={t(`reports.action.${kind}`)}
+            accessibilityLabel={`${t(`reports.action.${kind}`)}, ${atmName}`}
+            onPress={() => onPress(kind)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
