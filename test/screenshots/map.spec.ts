@@ -65,6 +65,23 @@ captureState("offline", {
   },
 });
 
+for (const [name, position] of Object.entries({ city: GRAND_MARCHE, outside: BOBO_DIOULASSO })) {
+  captureState(`small-offline-${name}`, {
+    path: "/",
+    position,
+    allVariants: true,
+    steps: async ({ page, t }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await page
+        .getByRole("button", { name: /^Ecobank/ })
+        .first()
+        .waitFor();
+      await page.context().setOffline(true);
+      await page.getByText(t.common.offline).waitFor();
+    },
+  });
+}
+
 captureState("no-filter-match", {
   path: "/",
   steps: ({ page, t }) =>
@@ -74,6 +91,7 @@ captureState("no-filter-match", {
 captureState("overlapping-pins", {
   path: "/",
   position: { lat: 12.3745, lon: -1.4955 },
+  allVariants: true,
   steps: async ({ page, t }) => {
     await page.getByText(t.map.card.recommended).waitFor();
     await page

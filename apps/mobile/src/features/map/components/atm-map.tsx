@@ -4,11 +4,12 @@ import { openAtmDetail } from "@/features/atms/lib/navigation";
 import { useFilteredAtms } from "@/features/atms/lib/use-filters";
 import { getAdapters } from "@/shared/lib/adapters";
 import type { Camera, MapViewProps } from "@/shared/lib/adapters/map";
+import type { Position } from "@/shared/lib/geo";
 import { playHaptic } from "@/shared/lib/haptics";
 import { useLocation } from "@/shared/lib/location";
 
 import { OverlappingAtmsSheet } from "./overlapping-atms-sheet";
-import { findOverlappingPinIds, getPinSize } from "../lib/pins";
+import { findOverlappingPinIds, findPinIdNearTap, getPinSize } from "../lib/pins";
 
 type AtmMapProps = Pick<MapViewProps, "camera" | "padding" | "onGesture">;
 
@@ -34,6 +35,11 @@ export function AtmMap(props: AtmMapProps): ReactNode {
     else openAtmDetail(atmId);
   }, []);
 
+  function openNearestPin(tap: Position): void {
+    const atmId = findPinIdNearTap(atms, tap, zoomRef.current);
+    if (atmId) openPin(atmId);
+  }
+
   function trackZoom({ zoom }: Camera): void {
     zoomRef.current = zoom;
     setPinSize(getPinSize(zoom));
@@ -46,14 +52,12 @@ export function AtmMap(props: AtmMapProps): ReactNode {
         pins={atms}
         pinSize={pinSize}
         userPosition={userPosition}
+        onPress={openNearestPin}
         onPinPress={openPin}
         onCameraChange={trackZoom}
       />
       {overlappingIds && (
-        <OverlappingAtmsSheet
-          atms={atms.filter(({ id }) => overlappingIds.includes(id))}
-          onClose={() => setOverlappingIds(null)}
-        />
+        <OverlappingAtmsSheet atmIds={overlappingIds} onClose={() => setOverlappingIds(null)} />
       )}
     </>
   );

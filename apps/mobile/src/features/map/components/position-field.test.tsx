@@ -67,7 +67,7 @@ test("says so when the phone's position is refused", async () => {
 
   await pressButton("Use my position");
 
-  expect(await screen.findByRole("alert")).toHaveTextContent(/Your position was not found/);
+  expect(await screen.findByRole("alert")).toHaveTextContent(/No precise position/);
 });
 
 test("takes the point under the picker's pin", async () => {
