@@ -4,24 +4,22 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAtmList } from "@/features/atms/lib/use-atm-data";
-import {
-  clearFilters,
-  useFavorites,
-  useFilteredAtms,
-  useFilters,
-} from "@/features/atms/lib/use-filters";
+import { useAtmList, useBanksById } from "@/features/atms/lib/use-atm-data";
+import { clearFilters, useFavorites, useFilters } from "@/features/atms/lib/use-filters";
 import { refreshAtms } from "@/features/atms/services/refresh";
 import { EmptyState } from "@/shared/components/ui/empty-state";
 import { ErrorState } from "@/shared/components/ui/error-state";
 import { ListSkeleton } from "@/shared/components/ui/skeleton";
 
-type NearbyEmptyStateProps = { onClearSearch: () => void; onSuggest: () => void };
+import { createNearbyRows, searchNearbyRows } from "../lib/nearby-rows";
 
-export function NearbyEmptyState({ onClearSearch, onSuggest }: NearbyEmptyStateProps): ReactNode {
+type NearbyEmptyStateProps = { query: string; onClearSearch: () => void; onSuggest: () => void };
+
+export function NearbyEmptyState(props: NearbyEmptyStateProps): ReactNode {
+  const { query, onClearSearch, onSuggest } = props;
   const { t } = useTranslation();
   const { data: list, error } = useAtmList();
-  const hasFilterMatches = useFilteredAtms().length > 0;
+  const banksById = useBanksById();
   const isFavoritesOnly = useFilters((filters) => filters.isFavoritesOnly);
   const hasFavorites = useFavorites((favorites) => favorites.atmIds.length > 0);
 
@@ -35,7 +33,8 @@ export function NearbyEmptyState({ onClearSearch, onSuggest }: NearbyEmptyStateP
       />
     );
   }
-  if (hasFilterMatches) {
+  // A match that a filter hides must not look like a missing ATM.
+  if (searchNearbyRows(createNearbyRows(list.atms, banksById, null), query).length === 0) {
     return (
       <EmptyState
         icon={SearchX}

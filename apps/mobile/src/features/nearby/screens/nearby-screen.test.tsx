@@ -119,3 +119,14 @@ test("returns to the nearest ATM when a filter changes", async () => {
 
   expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
+
+test("names the filters when they hide the only search match", async () => {
+  standInServer.addAtm({ name: "Zogona", faultCount: 2 });
+  standInServer.addAtm({ name: "Pissy" });
+  await renderApp("/nearby");
+  await userEvent.press(screen.getByRole("checkbox", { name: "Working only" }));
+
+  await userEvent.paste(screen.getByPlaceholderText("Name, bank or area"), "zogona");
+
+  expect(await screen.findByText("No ATM matches your filters.")).toBeVisible();
+});

@@ -63,7 +63,8 @@ export function NearbyScreen(): ReactNode {
   const refreshControl = useRefreshControl(refreshAtms);
   const hasAtms = Boolean(useAtmList().data?.atms.length);
   const [query, setQuery] = useState("");
-  const rows = useNearbyRows(useDeferredValue(query));
+  const deferredQuery = useDeferredValue(query);
+  const rows = useNearbyRows(deferredQuery);
   const filters = useFilters();
   const listRef = useRef<FlatList<NearbyRow>>(null);
 
@@ -110,7 +111,11 @@ export function NearbyScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <NearbyEmptyState onClearSearch={() => setQuery("")} onSuggest={openSuggestionForm} />
+          <NearbyEmptyState
+            query={deferredQuery}
+            onClearSearch={() => setQuery("")}
+            onSuggest={openSuggestionForm}
+          />
         }
         ListFooterComponent={
           hasAtms ? (

@@ -42,7 +42,7 @@ export const atms = {
     show_one: "Afficher {{count}} GAB",
     show_other: "Afficher {{count}} GAB",
     noMatch: "Aucun GAB ne correspond à vos filtres.",
-    noFavorites: "Touchez l’étoile d’un GAB pour le retrouver ici.",
+    noFavorites: "Aucun favori. Ouvrez un GAB, puis touchez son étoile.",
     clear: "Retirer les filtres",
   },
 };
