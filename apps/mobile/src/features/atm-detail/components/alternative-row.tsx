@@ -21,7 +21,7 @@ export function AlternativeRow({ atm }: { atm: Atm }): ReactNode {
     <Pressable
       role="button"
       onPress={() => openAtmDetail(alternative.atm.id)}
-      className="min-h-[52px] flex-row items-center gap-2 border-t border-divider py-2 active:opacity-60"
+      className="min-h-[52px] flex-row items-center gap-2 border-t border-divider py-3 active:opacity-60"
     >
       <StateGlyph state="OK" size={22} />
       <Typography variant="label" className="flex-1">

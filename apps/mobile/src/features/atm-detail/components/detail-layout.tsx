@@ -13,17 +13,21 @@ import { HeaderActions } from "./header-actions";
 
 /** From the status bar to the pin's tip, which is at the centre of the map. */
 const PIN_OFFSET = 80;
+/** From the status bar to the panel's top edge: the header and the scroll view's padding. */
+const PANEL_OFFSET = 108;
 
 type DetailLayoutProps = { atm: Atm; footer: ReactNode; children: ReactNode };
 
 /** A panel that scrolls over a map of the ATM, between the header and the footer. */
 export function DetailLayout({ atm, footer, children }: DetailLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const mapHeight = 2 * (insets.top + PIN_OFFSET);
+  const coveredHeight = mapHeight - insets.top - PANEL_OFFSET;
   const refreshControl = useRefreshControl(refreshAtms);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="absolute inset-x-0 top-0" style={{ height: 2 * (insets.top + PIN_OFFSET) }}>
-        <StaticMap position={atm} state={atm.state} />
+      <View className="absolute inset-x-0 top-0" style={{ height: mapHeight }}>
+        <StaticMap position={atm} state={atm.state} coveredHeight={coveredHeight} />
       </View>
       <ScreenHeader actions={<HeaderActions atm={atm} />} />
       <ScrollView refreshControl={refreshControl} contentContainerClassName="grow pt-11">

@@ -15,17 +15,20 @@ type StaticMapProps = {
   /** null shows the city without a pin. */
   position: Position | null;
   state?: AtmState;
+  /** The height that other content hides at the bottom. The provider's logo stays above it. */
+  coveredHeight?: number;
 };
 
 /** Fills its parent with a picture of the map, with one pin at its centre. */
-export function StaticMap({ position, state }: StaticMapProps): ReactNode {
+export function StaticMap({ position, state, coveredHeight = 0 }: StaticMapProps): ReactNode {
   const { MapView } = getAdapters();
   const { lat, lon } = position ?? CITY_CAMERA.center;
   const zoom = position ? POSITION_ZOOM : CITY_CAMERA.zoom;
   const camera = useMemo(() => ({ center: { lat, lon }, zoom }), [lat, lon, zoom]);
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 bg-surface-muted">
-      <MapView isStatic camera={camera} />
+      {/* Equal padding keeps the camera's centre under the pin. */}
+      <MapView isStatic camera={camera} padding={{ top: coveredHeight, bottom: coveredHeight }} />
       {position && <CenterPin kind={state ?? "POINT"} />}
     </View>
   );
