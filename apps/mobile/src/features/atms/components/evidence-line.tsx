@@ -7,18 +7,21 @@ import { useServerNow } from "@/shared/lib/server-clock";
 
 import { formatEvidence, getLatestEvent } from "../lib/evidence";
 
+const EVENT_COLORS = { confirmed: "ok", serviced: "ok", fault: "warning" } as const;
+
 type EvidenceLineProps = { atm: Atm; variant?: "label" | "chip" };
 
 export function EvidenceLine({ atm, variant = "label" }: EvidenceLineProps): ReactNode {
   useTranslation();
   const now = useServerNow();
   const event = getLatestEvent(atm, now);
-  const isPositive = atm.state === "OK" && event !== null && event.kind !== "fault";
+  // Only green is ambiguous: it can mean a confirmation, no news, or a fault that has decayed.
+  const isEmphasized = atm.state === "OK" && event !== null;
   return (
     <Typography
       variant={variant}
-      weight={isPositive ? "semibold" : "regular"}
-      color={isPositive ? "ok" : "muted"}
+      weight={isEmphasized ? "semibold" : "regular"}
+      color={isEmphasized ? EVENT_COLORS[event.kind] : "muted"}
     >
       {formatEvidence(atm, now)}
     </Typography>
