@@ -2,19 +2,18 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Star from "lucide-react-native/icons/star";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Chip } from "@/shared/components/ui/chip";
 import { ChipRow } from "@/shared/components/ui/chip-row";
 
 import { BankFilterSheet } from "./bank-filter-sheet";
 import { useFilters } from "../lib/use-filters";
-
-/** Below this width, the full French label pushes the favourites chip off the screen. */
-const MIN_FULL_LABEL_WIDTH = 360;
+import { useIsNarrowScreen } from "../lib/use-is-narrow-screen";
 
 export function FilterBar(): ReactNode {
-  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
+  // The full French label would push the favourites chip off a narrow screen.
+  const isNarrow = useIsNarrowScreen();
   const { t } = useTranslation();
   const { isWorkingOnly, isFavoritesOnly, bankIds } = useFilters();
   const [isBankSheetOpen, setIsBankSheetOpen] = useState(false);

@@ -9,7 +9,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 
 import { useAtmList, useIsOutsideCity, useParams } from "@/features/atms/lib/use-atm-data";
 import {
@@ -31,6 +31,9 @@ import { FLOATING_SHADOW } from "@/shared/lib/theme/tokens";
 import { CardNotice } from "./card-notice";
 import { CardSkeleton } from "./card-skeleton";
 import { RecommendedAtm } from "./recommended-atm";
+
+/** A shorter screen cannot fit two banners and the card with large text. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
 type RecommendationCardProps = { onLocate: () => unknown };
 
@@ -120,6 +123,11 @@ function CardContent({ onLocate }: RecommendationCardProps): ReactNode {
 
 /** The floating card: the ATM to go to, or the reason why there is none. */
 export function RecommendationCard(props: RecommendationCardProps): ReactNode {
+  const isShortScreen = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
+  const isOutsideCity = useIsOutsideCity();
+  const hasMatches = useFilteredAtms().length > 0;
+  // The card would only repeat the outside-city banner.
+  if (isShortScreen && isOutsideCity && hasMatches) return null;
   return (
     <Card className="shrink" style={FLOATING_SHADOW}>
       <ScrollView alwaysBounceVertical={false} className="grow-0 rounded-xl">

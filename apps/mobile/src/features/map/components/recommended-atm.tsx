@@ -8,9 +8,11 @@ import { EvidenceLine } from "@/features/atms/components/evidence-line";
 import { openAtmDetail } from "@/features/atms/lib/navigation";
 import type { Recommendation } from "@/features/atms/lib/recommendation";
 import { useBanksById } from "@/features/atms/lib/use-atm-data";
+import { useIsNarrowScreen } from "@/features/atms/lib/use-is-narrow-screen";
 import { useStaleSince } from "@/features/atms/lib/use-stale-since";
 import { openInMapsApp } from "@/features/atms/lib/visit";
 import { IconButton } from "@/shared/components/ui/icon-button";
+import { StateGlyph } from "@/shared/components/ui/state-glyph";
 import { Typography } from "@/shared/components/ui/typography";
 import { formatCalendarTime, formatDistance } from "@/shared/lib/format";
 import { useServerNow } from "@/shared/lib/server-clock";
@@ -20,10 +22,11 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
   const { t } = useTranslation();
   const bank = useBanksById().get(atm.bank_id);
   const staleSince = useStaleSince();
+  const isNarrow = useIsNarrowScreen();
   const now = useServerNow();
 
   return (
-    <View className="gap-2 p-4">
+    <View className={isNarrow ? "gap-1 px-4 py-3" : "gap-2 p-4"}>
       <Typography role="heading" variant="tab" color="muted">
         {staleSince
           ? t("map.card.recommendedAt", { time: formatCalendarTime(staleSince, now) })
@@ -35,14 +38,23 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
           onPress={() => openAtmDetail(atm.id)}
           className="flex-1 flex-row items-center gap-3.5 active:opacity-60"
         >
-          <BankAvatar shortName={bank?.short_name} state={atm.state} />
+          {!isNarrow && <BankAvatar shortName={bank?.short_name} state={atm.state} />}
           <View className="flex-1">
             <Typography variant="button" numberOfLines={2}>
               {atm.name}
             </Typography>
-            <Typography variant="chip" weight="regular" color="muted" isTabular>
-              {joinDetails([t(`atms.state.${atm.state}`), formatDistance(distanceMeters)])}
-            </Typography>
+            <View className="flex-row items-center gap-1.5">
+              {isNarrow && <StateGlyph state={atm.state} size={16} />}
+              <Typography
+                variant="chip"
+                weight="regular"
+                color="muted"
+                isTabular
+                className="shrink"
+              >
+                {joinDetails([t(`atms.state.${atm.state}`), formatDistance(distanceMeters)])}
+              </Typography>
+            </View>
             <EvidenceLine atm={atm} variant="chip" />
           </View>
         </Pressable>
