@@ -4,7 +4,7 @@ test("an admin invites an operator", async ({ api, openApp }) => {
   await api.createBank({ name: "Ecobank" });
   const page = await openApp("/admin/operators", { signedInAs: await api.createAdmin() });
 
-  await page.getByRole("button", { name: "Add an operator" }).click();
+  await page.getByRole("button", { name: "New operator" }).click();
   await page.getByLabel("E-mail address").fill("Monetique@example.org");
   await page.getByRole("button", { name: "Bank", exact: true }).click();
   await page.getByRole("radio", { name: "Ecobank" }).click();

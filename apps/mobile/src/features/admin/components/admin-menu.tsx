@@ -8,13 +8,12 @@ import Landmark from "lucide-react-native/icons/landmark";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import UserRound from "lucide-react-native/icons/user-round";
+import Upload from "lucide-react-native/icons/upload";
 import Users from "lucide-react-native/icons/users";
 import Wrench from "lucide-react-native/icons/wrench";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BankPickerSheet } from "@/features/banks/components/bank-picker-sheet";
 import { Badge } from "@/shared/components/ui/badge";
 import { ListRow } from "@/shared/components/ui/list-row";
 import { SectionTitle } from "@/shared/components/ui/section-title";
@@ -42,22 +41,6 @@ function MenuRow({ href, icon, title, totalCount, pendingCount = 0 }: MenuRowPro
   );
 }
 
-function OperatorConsoleRow(): ReactNode {
-  const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
-  return (
-    <>
-      <ListRow icon={Wrench} title={t("admin.home.console")} onPress={() => setIsPicking(true)} />
-      {isPicking && (
-        <BankPickerSheet
-          onSelect={({ id }) => router.navigate({ pathname: "/operator", params: { bankId: id } })}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
-  );
-}
-
 export function AdminMenu({ overview }: { overview: Overview | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -76,6 +59,7 @@ export function AdminMenu({ overview }: { overview: Overview | undefined }): Rea
         totalCount={overview?.bank_count}
       />
       <MenuRow href="/admin/import" icon={Download} title={t("admin.home.import")} />
+      <MenuRow href="/admin/import?source=file" icon={Upload} title={t("imports.file.title")} />
 
       <SectionTitle title={t("admin.home.monitoring")} />
       <MenuRow
@@ -90,18 +74,17 @@ export function AdminMenu({ overview }: { overview: Overview | undefined }): Rea
         title={t("admin.suggestions.title")}
         pendingCount={overview?.pending_suggestion_count}
       />
-      <OperatorConsoleRow />
-      <MenuRow href="/statistics" icon={ChartColumn} title={t("admin.home.statistics")} />
+      <MenuRow href="/operator" icon={Wrench} title={t("operator.title")} />
+      <MenuRow href="/statistics" icon={ChartColumn} title={t("statistics.title")} />
 
       <SectionTitle title={t("common.settings")} />
       <MenuRow
         href="/admin/operators"
         icon={Users}
-        title={t("admin.home.operators")}
+        title={t("operatorAccounts.title")}
         totalCount={overview?.operator_count}
       />
       <MenuRow href="/admin/params" icon={SlidersHorizontal} title={t("admin.params.title")} />
-      <MenuRow href="/account" icon={UserRound} title={t("auth.account.title")} />
     </>
   );
 }

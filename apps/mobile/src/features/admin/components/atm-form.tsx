@@ -1,4 +1,5 @@
 import CopyX from "lucide-react-native/icons/copy-x";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,18 +16,20 @@ import { FormTextField } from "@/shared/components/ui/form-text-field";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
 
+import { RetirementButton } from "./retirement-button";
 import { useAtmForm, type AtmFormOptions } from "../lib/use-atm-form";
 
 type AtmFormProps = AtmFormOptions & {
   title: string;
-  aboveFields?: ReactNode;
-  belowFields?: ReactNode;
 };
 
 export function AtmForm(props: AtmFormProps): ReactNode {
-  const { title, initialAtm, aboveFields, belowFields } = props;
+  const { title, storedAtm } = props;
   const { t } = useTranslation();
-  const { form, duplicate, ...submission } = useAtmForm(props);
+  const { form, duplicate, closeIfUnchanged, ...submission } = useAtmForm(props);
+  const retirementButton = storedAtm && (
+    <RetirementButton atm={storedAtm} onDone={closeIfUnchanged} />
+  );
 
   return (
     <ScrollScreen
@@ -43,7 +46,12 @@ export function AtmForm(props: AtmFormProps): ReactNode {
       }
     >
       <View className="gap-4">
-        {aboveFields}
+        {storedAtm?.active === false && (
+          <>
+            <Banner icon={EyeOff} tone="muted" message={t("admin.atmForm.retiredNotice")} />
+            {retirementButton}
+          </>
+        )}
         <FormTextField
           control={form.control}
           name="name"
@@ -51,13 +59,7 @@ export function AtmForm(props: AtmFormProps): ReactNode {
           placeholder={t("admin.atmForm.namePlaceholder")}
           autoCapitalize="words"
         />
-        <Controller
-          control={form.control}
-          name="bank_id"
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <BankField value={value} onChange={onChange} error={error?.message} />
-          )}
-        />
+        <BankField control={form.control} name="bank_id" />
         <Controller
           control={form.control}
           name="position"
@@ -81,8 +83,8 @@ export function AtmForm(props: AtmFormProps): ReactNode {
           label={t("admin.atmForm.note")}
           multiline
         />
-        {initialAtm?.id ? (
-          <PhotoEditor atmId={initialAtm.id} photoUrl={initialAtm.photo_url ?? null} />
+        {storedAtm ? (
+          <PhotoEditor atmId={storedAtm.id} photoUrl={storedAtm.photo_url} />
         ) : (
           <Controller
             control={form.control}
@@ -90,7 +92,7 @@ export function AtmForm(props: AtmFormProps): ReactNode {
             render={({ field }) => <PhotoField value={field.value} onChange={field.onChange} />}
           />
         )}
-        {belowFields}
+        {storedAtm?.active && retirementButton}
       </View>
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </ScrollScreen>

@@ -48,7 +48,7 @@ export function NetworkSummary({ overview }: { overview: Overview }): ReactNode 
           icon={UserPlus}
           tone="primary"
           message={t("admin.home.inviteOperator")}
-          onPress={() => router.navigate("/admin/operators")}
+          onPress={() => router.navigate("/admin/operators/new")}
         />
       )}
     </View>

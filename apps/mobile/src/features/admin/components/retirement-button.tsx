@@ -12,8 +12,10 @@ import { updateAtm } from "../services/atms";
 
 const ACTION_ICONS = { retire: Archive, restore: ArchiveRestore };
 
+type RetirementButtonProps = { atm: AdminAtm; onDone: () => void };
+
 /** Retires an active ATM or restores a retired one, after a confirmation. */
-export function RetirementButton({ atm }: { atm: AdminAtm }): ReactNode {
+export function RetirementButton({ atm, onDone }: RetirementButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const action = atm.active ? "retire" : "restore";
@@ -21,6 +23,7 @@ export function RetirementButton({ atm }: { atm: AdminAtm }): ReactNode {
   async function applyAction(): Promise<void> {
     await updateAtm(atm.id, { active: !atm.active });
     showSuccessToast(t(`admin.${action}.done`, { name: atm.name }));
+    onDone();
   }
 
   return (

@@ -59,7 +59,7 @@ export function SearchableAtmList({ atms, onRefresh }: SearchableAtmListProps): 
             <EmptyState
               icon={SearchX}
               message={t("admin.atms.noMatch")}
-              action={{ label: t("admin.atms.showAll"), onPress: () => setSearchText("") }}
+              action={{ label: t("common.clearSearch"), onPress: () => setSearchText("") }}
             />
           ) : (
             <EmptyState icon={Archive} message={t(`admin.atms.${selectedGroup}.empty`)} />

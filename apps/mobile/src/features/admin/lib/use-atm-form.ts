@@ -31,20 +31,24 @@ type AtmFormValues<PositionValue> = {
 
 type AtmForm = ApiForm<AtmFormValues<PositionText>, AtmFormValues<Position>> & {
   duplicate: NearestAtm<AdminAtm> | undefined;
+  closeIfUnchanged: () => void;
 };
 
 export type AtmFormOptions = {
-  /** Has an `id` only when the ATM already exists. */
-  initialAtm?: Position & Partial<AdminAtm>;
+  /** The ATM to edit. Without it, the form creates one. */
+  storedAtm?: AdminAtm;
+  /** The initial values of a new ATM. */
+  suggestedAtm?: Position & Partial<Pick<AdminAtm, "bank_id" | "note">>;
   saveAtm: (atmId: string, body: AtmInputRequest) => Promise<AdminAtm>;
 };
 
 class PhotoUploadError extends Error {}
 
-export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
+export function useAtmForm({ storedAtm, suggestedAtm, saveAtm }: AtmFormOptions): AtmForm {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen("/admin/atms");
-  const [atmId] = useState(() => initialAtm?.id ?? randomUUID());
+  const [atmId] = useState(() => storedAtm?.id ?? randomUUID());
+  const initialAtm = storedAtm ?? suggestedAtm;
 
   const apiForm = useApiForm({
     schema: z.object({
@@ -55,7 +59,7 @@ export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
       photoUri: z.string().nullable(),
     }),
     defaultValues: {
-      name: initialAtm?.name ?? "",
+      name: storedAtm?.name ?? "",
       bank_id: initialAtm?.bank_id ?? "",
       position: toPositionText(initialAtm),
       note: initialAtm?.note ?? "",
@@ -94,13 +98,18 @@ export function useAtmForm({ initialAtm, saveAtm }: AtmFormOptions): AtmForm {
     return findProbableDuplicate(atms, { id: atmId, bank_id: bankId, ...position });
   }, [atms, atmId, bankId, positionText]);
   const { bank_id: isBankChanged, position: isMoved } = formState.dirtyFields;
-  const isPlacementNew = !initialAtm?.id || isBankChanged || isMoved;
-  // On a small screen, the position and its error are below the visible area.
-  const positionNotice = formState.errors.position && t("admin.atmForm.checkPosition");
+  const isPlacementNew = !storedAtm || isBankChanged || isMoved;
+  // These two fields take no focus, so their own errors can be outside the visible area.
+  const { errors } = formState;
+  const positionNotice = errors.position && t("admin.atmForm.checkPosition");
+  const bankNotice = errors.bank_id && t("admin.atmForm.chooseBank");
 
   return {
     ...apiForm,
-    errorMessage: formState.errors.photoUri?.message ?? positionNotice ?? apiForm.errorMessage,
+    errorMessage: errors.photoUri?.message ?? positionNotice ?? bankNotice ?? apiForm.errorMessage,
     duplicate: isPlacementNew ? duplicate : undefined,
+    closeIfUnchanged: () => {
+      if (!apiForm.hasUnsavedChanges) closeScreen();
+    },
   };
 }

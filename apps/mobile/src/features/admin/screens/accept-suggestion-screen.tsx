@@ -4,9 +4,10 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/shared/components/ui/form-loader";
+import { MissingRecord } from "@/shared/components/ui/missing-record";
+
 import { AtmForm } from "../components/atm-form";
-import { FormLoader } from "../components/form-loader";
-import { MissingRecord } from "../components/missing-record";
 import { adminAtmsQuery } from "../services/atms";
 import { acceptSuggestion, suggestionQueueQuery } from "../services/suggestions";
 
@@ -24,7 +25,7 @@ function PrefilledForm({ title, initialSuggestion }: PrefilledFormProps): ReactN
       {() => (
         <AtmForm
           title={title}
-          initialAtm={{ lat, lon, bank_id: bank?.id, note }}
+          suggestedAtm={{ lat, lon, bank_id: bank?.id, note }}
           saveAtm={(atmId, body) => acceptSuggestion(suggestion.id, atmId, body)}
         />
       )}

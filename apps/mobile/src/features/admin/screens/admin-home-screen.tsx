@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { refreshAtms } from "@/features/atms/services/refresh";
+import { AccountButton } from "@/features/auth/components/account-button";
 import { QueryContent } from "@/shared/components/ui/query-content";
 import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
 import { SkeletonBlock, SkeletonGroup } from "@/shared/components/ui/skeleton";
+import { useRefetchOnFocus } from "@/shared/lib/use-refetch-on-focus";
 import { useRefreshControl } from "@/shared/lib/use-refresh-control";
 
 import { AdminMenu } from "../components/admin-menu";
@@ -18,10 +19,14 @@ export function AdminHomeScreen(): ReactNode {
   const query = useQuery(overviewQuery);
   const { refetch } = query;
   const refreshControl = useRefreshControl(() => Promise.all([refetch(), refreshAtms()]));
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnFocus(refetch);
 
   return (
-    <ScrollScreen title={t("admin.home.title")} refreshControl={refreshControl}>
+    <ScrollScreen
+      title={t("admin.home.title")}
+      actions={<AccountButton />}
+      refreshControl={refreshControl}
+    >
       <QueryContent
         query={query}
         skeleton={

@@ -61,6 +61,27 @@ test.each([
   expect(atm.active).toBe(!active);
 });
 
+test("returns to the list after a retirement", async () => {
+  await renderAsAdmin(`/admin/atms/${standInServer.addAtm().id}`);
+
+  await pressButton("Retire this ATM");
+  await pressButton("Retire");
+
+  expect(await screen.findByRole("tab", { name: "Retired (1)" })).toBeOnTheScreen();
+});
+
+test("keeps unsaved edits after a retirement", async () => {
+  await renderAsAdmin(`/admin/atms/${standInServer.addAtm().id}`);
+  await fillFields({ Name: "Ancien Pissy" });
+
+  await pressButton("Retire this ATM");
+  await pressButton("Retire");
+
+  await screen.findByRole("button", { name: "Restore this ATM" });
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ancien Pissy");
+  expect(screen.queryByRole("button", { name: "Discard" })).toBeNull();
+});
+
 test("shows why an ATM outside the bounds cannot be restored", async () => {
   const atm = standInServer.addAtm({ lat: 11.1771, active: false });
   await renderAsAdmin(`/admin/atms/${atm.id}`);
@@ -75,4 +96,13 @@ test("reports an unknown id", async () => {
   await renderAsAdmin("/admin/atms/unknown");
 
   expect(await screen.findByText("This item no longer exists.")).toBeOnTheScreen();
+});
+
+test("names the bank while the admin's bank list is unavailable", async () => {
+  standInServer.addBank({ name: "Ecobank" });
+  standInServer.forceRefusal("GET /admin/banks", "server_error");
+
+  await renderAsAdmin(`/admin/atms/${standInServer.addAtm().id}`);
+
+  expect(await screen.findByText("Ecobank")).toBeOnTheScreen();
 });

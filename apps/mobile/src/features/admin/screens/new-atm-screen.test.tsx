@@ -65,6 +65,15 @@ test.each([
   expect(standInServer.getRequests("POST /admin/atms")).toEqual([]);
 });
 
+test("names a missing bank beside Save", async () => {
+  await renderAsAdmin("/admin/atms/new");
+  await fillFields({ Name: "Coris Larlé", Latitude: "12.3714, -1.5197" });
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Choose this ATM’s bank.")).toBeOnTheScreen();
+});
+
 test("shows the server's outside_city refusal", async () => {
   standInServer.forceRefusal("POST /admin/atms", "outside_city");
   await renderCompletedForm();

@@ -2,8 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormLoader } from "@/shared/components/ui/form-loader";
+
 import { AtmForm } from "../components/atm-form";
-import { FormLoader } from "../components/form-loader";
 import { adminAtmsQuery, createAtm } from "../services/atms";
 
 export function NewAtmScreen(): ReactNode {

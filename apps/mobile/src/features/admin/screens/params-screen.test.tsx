@@ -15,7 +15,7 @@ test("saves the values entered", async () => {
 
   await pressButton("Save");
 
-  await screen.findByText("Rules updated");
+  await screen.findByText("Rules updated.");
   expect(standInServer.params).toMatchObject({ fault_threshold: 3, city_bounds: { minLon: -1.7 } });
 });
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useParams } from "@/features/atms/lib/use-atm-data";
+import { FormLoader } from "@/shared/components/ui/form-loader";
 
-import { FormLoader } from "../components/form-loader";
 import { ParamsForm } from "../components/params-form";
 
 export function ParamsScreen(): ReactNode {

@@ -21,6 +21,10 @@ type SessionState = {
 
 export const useSession = create<SessionState>(() => ({ session: null, hasExpired: false }));
 
+export function useIsAdmin(): boolean {
+  return useSession(({ session }) => session?.role === "admin");
+}
+
 /** Rejects when the stored value is invalid, which leaves the app signed out. */
 export async function restoreSession(): Promise<void> {
   const storedValue = await getAdapters().secureStorage.getItemAsync(STORAGE_KEY);

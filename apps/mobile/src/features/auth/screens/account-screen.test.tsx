@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { queryClient } from "@/shared/lib/api/query-client";
 import { deviceState, setOnline } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer, type StoredStaff } from "@test/stand-in-server";
 
@@ -14,7 +15,7 @@ async function renderAccount(account: StoredStaff) {
 }
 
 async function confirmSignOut() {
-  await userEvent.press(screen.getByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
   await userEvent.press(screen.getByLabelText("Sign out"));
   await screen.findByRole("button", { name: "Sign in" });
 }

@@ -1,15 +1,18 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { deviceState, setAppState } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { STAFF_PASSWORD, standInServer } from "@test/stand-in-server";
+
+import { signOut } from "../services/credentials";
 
 const NEW_PASSWORD = " karité du plateau ";
 
 async function fillPasswordForm() {
   const admin = standInServer.addAdmin();
   await renderApp("/account", { signedInAs: admin });
-  await userEvent.press(screen.getByRole("button", { name: "Change password" }));
+  await pressButton("Change password");
   await userEvent.paste(await screen.findByLabelText("Current password"), STAFF_PASSWORD);
   await userEvent.paste(screen.getByLabelText("New password"), NEW_PASSWORD);
   return admin;
@@ -21,7 +24,7 @@ test("changes the password and continues with the new token", async () => {
     Object.assign(admin, { token: "new-token", password: body.new_password }),
   );
 
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(await screen.findByRole("heading", { name: "My account" })).toBeVisible();
   expect(admin.password).toBe(NEW_PASSWORD);
@@ -40,7 +43,7 @@ test.each([
   });
   await fillPasswordForm();
 
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(await screen.findByHintText(expectedMessage)).toBeVisible();
 });
@@ -48,7 +51,7 @@ test.each([
 test("asks before discarding typed passwords", async () => {
   await fillPasswordForm();
 
-  await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  await pressButton("Back");
 
   expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
 });
@@ -61,4 +64,35 @@ test("returns to sign-in when the token is revoked under an edited form", async 
   setAppState("active");
 
   expect(await screen.findByText("Your session has expired. Sign in again.")).toBeVisible();
+});
+
+describe("a response that arrives after Back", () => {
+  async function submitAndGoBack() {
+    const admin = await fillPasswordForm();
+    standInServer.respondWith("POST /auth/password", { ...admin, token: "new-token" });
+    const releaseRequests = standInServer.holdRequests("POST /auth/password");
+    await pressButton("Save");
+    await pressButton("Back");
+    return releaseRequests;
+  }
+
+  test("leaves the current screen open", async () => {
+    const releaseRequests = await submitAndGoBack();
+
+    releaseRequests();
+
+    await screen.findByText("Password changed.");
+    expect(screen.getByRole("heading", { name: "My account" })).toBeVisible();
+  });
+
+  test("does not undo a sign-out", async () => {
+    standInServer.forceRefusal("POST /auth/logout", "server_error");
+    const releaseRequests = await submitAndGoBack();
+    await act(signOut);
+
+    releaseRequests();
+
+    await screen.findByText("Password changed.");
+    expect(deviceState.secureStorage.has("session")).toBe(false);
+  });
 });

@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -8,8 +9,8 @@ const EMAIL = "monetique+gab@example.org";
 async function requestLinkFromSignIn() {
   await renderApp("/sign-in");
   await userEvent.paste(screen.getByLabelText("E-mail address"), EMAIL);
-  await userEvent.press(screen.getByRole("button", { name: "Forgot password?" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Send the link" }));
+  await pressButton("Forgot password?");
+  await pressButton("Send the link");
 }
 
 test("requests a link for the address typed on sign-in", async () => {
@@ -27,7 +28,7 @@ test("returns to sign-in with the address kept", async () => {
   standInServer.respondWith("POST /auth/password-reset", undefined);
   await requestLinkFromSignIn();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Back to sign-in" }));
+  await pressButton("Back to sign-in");
 
   expect(await screen.findByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
 });

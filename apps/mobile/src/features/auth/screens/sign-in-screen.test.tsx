@@ -2,13 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { deviceState, setOnline } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, restartApp } from "@test/render-app";
 import { STAFF_PASSWORD, standInServer } from "@test/stand-in-server";
 
 async function submitCredentials(email: string, password = STAFF_PASSWORD) {
   await userEvent.paste(screen.getByLabelText("E-mail address"), email);
   await userEvent.paste(screen.getByLabelText("Password"), password);
-  await userEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await pressButton("Sign in");
 }
 
 async function signInAsAdmin() {
@@ -91,7 +92,7 @@ test("masks the password until Show password is pressed", async () => {
   await renderApp("/sign-in");
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", true);
 
-  await userEvent.press(screen.getByRole("button", { name: "Show password" }));
+  await pressButton("Show password");
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
 });

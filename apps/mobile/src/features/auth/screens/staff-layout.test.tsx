@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { renderAsAdmin } from "@test/admin-console";
 import { deviceState, setAppState } from "@test/device";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
@@ -35,7 +36,7 @@ test("discards an expired token and returns to sign-in with a message", async ()
 test("keeps the session when the server fails", async () => {
   standInServer.forceHtmlResponse("GET /auth/me", 502);
 
-  await renderApp("/account", { signedInAs: standInServer.addAdmin() });
+  await renderAsAdmin("/account");
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeVisible();
   expect(deviceState.secureStorage.has("session")).toBe(true);

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { StaffStack } from "../components/staff-stack";
 import { CONSOLE_ROUTES } from "../lib/navigation";
-import { useSession } from "../lib/session";
+import { useIsAdmin, useSession } from "../lib/session";
 import { useAccountSync } from "../lib/use-account-sync";
 
 /** The guard of every staff route: no screen under it renders without a session. */
@@ -14,6 +14,6 @@ export function StaffLayout(): ReactNode {
 }
 
 export function AdminLayout(): ReactNode {
-  const isAdmin = useSession((state) => state.session?.role === "admin");
+  const isAdmin = useIsAdmin();
   return isAdmin ? <StaffStack /> : <Redirect href={CONSOLE_ROUTES.operator} />;
 }

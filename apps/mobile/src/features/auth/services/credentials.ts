@@ -3,7 +3,7 @@ import type { LoginRequest, PasswordChangeRequest, PasswordResetRequest } from "
 import { fetchData, sendRequest } from "@/shared/lib/api/client";
 
 import { endSession, fetchStaffData, sendStaffRequest } from "./staff-api";
-import { saveSession } from "../lib/session";
+import { saveSession, useSession } from "../lib/session";
 
 export async function signIn(body: LoginRequest): Promise<void> {
   await saveSession(await fetchData((api) => api.POST("/auth/login", { body })));
@@ -16,7 +16,9 @@ export async function signOut(): Promise<void> {
 }
 
 export async function changePassword(body: PasswordChangeRequest): Promise<void> {
-  await saveSession(await fetchStaffData((api) => api.POST("/auth/password", { body })));
+  const session = await fetchStaffData((api) => api.POST("/auth/password", { body }));
+  // A response that arrives after sign-out must not sign the account in again.
+  if (useSession.getState().session?.email === session.email) await saveSession(session);
 }
 
 export async function requestPasswordReset(body: PasswordResetRequest): Promise<void> {

@@ -1,39 +1,36 @@
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
 
-import { SelectField } from "@/shared/components/ui/select-field";
+import { useBanksById } from "@/features/atms/lib/use-atm-data";
 
-import { BankPickerSheet } from "./bank-picker-sheet";
+import { BankSelectField } from "./bank-select-field";
 import { useBanks } from "../lib/use-banks";
 
-type BankFieldProps = {
-  /** A bank id. An empty string or null means no choice yet. */
-  value: string | null;
-  onChange: (bankId: string) => void;
-  error?: string;
+type BankFieldProps<Input extends FieldValues, Output> = {
+  control: Control<Input, unknown, Output>;
+  /** The field holds a bank id, or an empty string before the choice. */
+  name: FieldPathByValue<Input, string>;
 };
 
-export function BankField({ value, onChange, error }: BankFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const selectedBank = useBanks().data?.find(({ id }) => id === value);
-  const [isPicking, setIsPicking] = useState(false);
+export function BankField<Input extends FieldValues, Output>(
+  props: BankFieldProps<Input, Output>,
+): ReactNode {
+  const { field, fieldState } = useController(props);
+  // The public list is stored on the phone, so it names the bank until the admin list loads.
+  const publicBank = useBanksById().get(field.value);
+  const selectedBank = useBanks().data?.find(({ id }) => id === field.value) ?? publicBank;
 
   return (
-    <>
-      <SelectField
-        label={t("banks.label")}
-        value={selectedBank?.name}
-        placeholder={t("banks.choose")}
-        error={error}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <BankPickerSheet
-          selectedId={value}
-          onSelect={(bank) => onChange(bank.id)}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
+    <BankSelectField
+      bankId={field.value}
+      bankName={selectedBank?.name}
+      error={fieldState.error?.message}
+      onSelect={(bank) => field.onChange(bank.id)}
+    />
   );
 }

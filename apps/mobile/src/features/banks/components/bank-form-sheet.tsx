@@ -1,13 +1,9 @@
 import type { Bank } from "@laafi/api-types";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "@/shared/components/ui/button";
-import { DiscardSheet } from "@/shared/components/ui/discard-sheet";
+import { FormSheet } from "@/shared/components/ui/form-sheet";
 import { FormTextField } from "@/shared/components/ui/form-text-field";
-import { InlineError } from "@/shared/components/ui/inline-error";
-import { Sheet } from "@/shared/components/ui/sheet";
 
 import { MAX_SHORT_NAME_LENGTH, useBankForm } from "../lib/use-bank-form";
 
@@ -20,47 +16,35 @@ type BankFormSheetProps = {
 
 export function BankFormSheet({ bank, onSaved, onClose }: BankFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const bankForm = useBankForm(bank, onSaved);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { form, ...submission } = useBankForm(bank, onSaved);
 
   return (
-    <Sheet
+    <FormSheet
       title={t(bank ? "banks.rename" : "banks.create")}
       subtitle={bank?.name}
-      onClose={bankForm.hasUnsavedChanges ? () => setIsDiscarding(true) : onClose}
-      footer={
-        <>
-          <InlineError message={bankForm.errorMessage} />
-          <Button
-            label={t(bank ? "common.save" : "banks.form.submit")}
-            isLoading={bankForm.isSubmitting}
-            onPress={bankForm.submit}
-          />
-        </>
-      }
+      submitLabel={t(bank ? "common.save" : "banks.form.submit")}
+      submission={submission}
+      onClose={onClose}
     >
-      <View className="gap-4 pt-2">
-        <FormTextField
-          control={bankForm.form.control}
-          name="name"
-          label={t("banks.form.name")}
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => bankForm.form.setFocus("short_name")}
-        />
-        <FormTextField
-          control={bankForm.form.control}
-          name="short_name"
-          label={t("banks.form.shortName")}
-          hint={t("banks.form.shortNameHint", { max: MAX_SHORT_NAME_LENGTH })}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={() => void bankForm.submit()}
-        />
-      </View>
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
-    </Sheet>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("banks.form.name")}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("short_name")}
+      />
+      <FormTextField
+        control={form.control}
+        name="short_name"
+        label={t("banks.form.shortName")}
+        hint={t("banks.form.shortNameHint", { max: MAX_SHORT_NAME_LENGTH })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submission.submit()}
+      />
+    </FormSheet>
   );
 }

@@ -16,13 +16,15 @@ import { useBanks } from "../lib/use-banks";
 
 type BankPickerSheetProps = {
   selectedId?: string | null;
+  /** Offers a new bank: for an assignment, not for a filter. */
+  canCreate?: boolean;
   /** Receives the chosen or newly created bank, after `onClose` has been called. */
   onSelect: (bank: Bank) => void;
   onClose: () => void;
 };
 
 export function BankPickerSheet(props: BankPickerSheetProps): ReactNode {
-  const { selectedId, onSelect, onClose } = props;
+  const { selectedId, canCreate = false, onSelect, onClose } = props;
   const { t } = useTranslation();
   const query = useBanks();
   const [isCreating, setIsCreating] = useState(false);
@@ -37,12 +39,14 @@ export function BankPickerSheet(props: BankPickerSheetProps): ReactNode {
       title={t("banks.choose")}
       onClose={onClose}
       footer={
-        <Button
-          variant="soft"
-          icon={Plus}
-          label={t("banks.create")}
-          onPress={() => setIsCreating(true)}
-        />
+        canCreate && (
+          <Button
+            variant="soft"
+            icon={Plus}
+            label={t("banks.create")}
+            onPress={() => setIsCreating(true)}
+          />
+        )
       }
     >
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>

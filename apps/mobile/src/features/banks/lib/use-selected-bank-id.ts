@@ -1,13 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { useSession } from "@/features/auth/lib/session";
-
-export function useCanSelectBank(): boolean {
-  return useSession(({ session }) => session?.role === "admin");
-}
+import { useIsAdmin } from "@/features/auth/lib/session";
 
 /** The bank that an admin selected. An operator sends none: the server uses their current one. */
 export function useSelectedBankId(): string | undefined {
   const { bankId } = useLocalSearchParams<{ bankId?: string }>();
-  return useCanSelectBank() ? bankId : undefined;
+  return useIsAdmin() ? bankId : undefined;
 }

@@ -27,6 +27,7 @@ export function AssignBankButton(props: AssignBankButtonProps): ReactNode {
       />
       {isPicking && (
         <BankPickerSheet
+          canCreate
           onSelect={(bank) => review.assignBank({ targetRows, bankId: bank.id })}
           onClose={() => setIsPicking(false)}
         />

@@ -83,6 +83,7 @@ export function CandidateList({ review, file }: CandidateListProps): ReactNode {
           />
         )}
         windowSize={7}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 20 }}
         ListHeaderComponent={<ListHeader review={review} file={file} rows={rows} />}
         ListEmptyComponent={

@@ -1,61 +1,50 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { BankSelectField } from "@/features/banks/components/bank-select-field";
 import { PositionField } from "@/features/map/components/position-field";
-import { Button } from "@/shared/components/ui/button";
-import { DiscardSheet } from "@/shared/components/ui/discard-sheet";
+import { FormSheet } from "@/shared/components/ui/form-sheet";
 import { FormTextField } from "@/shared/components/ui/form-text-field";
-import { InlineError } from "@/shared/components/ui/inline-error";
-import { Sheet } from "@/shared/components/ui/sheet";
 import { joinDetails } from "@/shared/lib/text";
 
-import { CandidateBankField } from "./candidate-bank-field";
 import { describeKind, describeProblem } from "../lib/candidate-text";
 import { useCandidateForm, type CandidateFormOptions } from "../lib/use-candidate-form";
 
 export function CandidateSheet(props: CandidateFormOptions): ReactNode {
   const { row, onClose } = props;
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, hasUnsavedChanges, errorMessage } = useCandidateForm(props);
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  // On a small phone, the position's own error is below the visible part of the sheet.
-  const isPositionInvalid = Boolean(form.formState.errors.position);
+  const { form, ...submission } = useCandidateForm(props);
 
   return (
-    <Sheet
+    <FormSheet
       title={t("imports.edit.title")}
       subtitle={joinDetails([describeKind(row), describeProblem(row)])}
-      onClose={hasUnsavedChanges ? () => setIsDiscarding(true) : onClose}
-      footer={
-        <>
-          <InlineError
-            message={isPositionInvalid ? t("imports.edit.invalidPosition") : errorMessage}
-          />
-          <Button label={t("imports.edit.apply")} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      submitLabel={t("imports.edit.apply")}
+      submission={submission}
+      onClose={onClose}
     >
-      <View className="gap-4">
-        <FormTextField control={form.control} name="name" label={t("imports.edit.name")} />
-        <Controller
-          control={form.control}
-          name="bank"
-          render={({ field }) => (
-            <CandidateBankField value={field.value} onChange={field.onChange} />
-          )}
-        />
-        <Controller
-          control={form.control}
-          name="position"
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <PositionField value={value} onChange={onChange} error={error?.message} />
-          )}
-        />
-        <FormTextField control={form.control} name="note" label={t("imports.edit.note")} />
-      </View>
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
-    </Sheet>
+      <FormTextField control={form.control} name="name" label={t("admin.atmForm.name")} />
+      <Controller
+        control={form.control}
+        name="bank"
+        render={({ field: { value, onChange } }) => (
+          <BankSelectField
+            bankId={value.bank_id}
+            bankName={value.bank_name ?? undefined}
+            hint={value.bank_name && !value.bank_id ? t("imports.edit.newBank") : undefined}
+            onSelect={({ id, name }) => onChange({ bank_id: id, bank_name: name })}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="position"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <PositionField value={value} onChange={onChange} error={error?.message} />
+        )}
+      />
+      <FormTextField control={form.control} name="note" label={t("admin.atmForm.note")} />
+    </FormSheet>
   );
 }

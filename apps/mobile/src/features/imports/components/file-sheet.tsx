@@ -13,9 +13,13 @@ import { useFilePicker, type ParsedFile } from "../lib/use-file-picker";
 
 const REQUIREMENTS = ["formats", "requiredColumns", "optionalColumns"] as const;
 
-type FileSheetProps = { onParsed: (file: ParsedFile) => void; onClose: () => void };
+type FileSheetProps = {
+  isReplacingList: boolean;
+  onParsed: (file: ParsedFile) => void;
+  onClose: () => void;
+};
 
-export function FileSheet({ onParsed, onClose }: FileSheetProps): ReactNode {
+export function FileSheet({ isReplacingList, onParsed, onClose }: FileSheetProps): ReactNode {
   const { t } = useTranslation();
   const { pickFile, isPending, errorMessage } = useFilePicker((file) => {
     onParsed(file);
@@ -37,9 +41,11 @@ export function FileSheet({ onParsed, onClose }: FileSheetProps): ReactNode {
           subtitle={t(`imports.file.${requirement}.description`)}
         />
       ))}
-      <Typography variant="label" color="muted" className="pt-3">
-        {t("imports.file.replacesList")}
-      </Typography>
+      {isReplacingList && (
+        <Typography variant="label" color="muted" className="pt-3">
+          {t("imports.file.replacesList")}
+        </Typography>
+      )}
     </Sheet>
   );
 }

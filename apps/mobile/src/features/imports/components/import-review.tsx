@@ -8,9 +8,9 @@ import { DiscardGuard } from "@/shared/components/ui/discard-guard";
 import { Screen } from "@/shared/components/ui/screen";
 import type { ScreenHeaderProps } from "@/shared/components/ui/screen-header";
 import { Typography } from "@/shared/components/ui/typography";
-import { goBack } from "@/shared/lib/navigation";
 import { joinDetails } from "@/shared/lib/text";
 import { showSuccessToast } from "@/shared/lib/toast";
+import { useCloseScreen } from "@/shared/lib/use-close-screen";
 
 import { AssignBankButton } from "./assign-bank-button";
 import { CandidateList } from "./candidate-list";
@@ -29,6 +29,7 @@ type ImportReviewProps = {
 
 export function ImportReview({ header, candidates, file }: ImportReviewProps): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen("/admin");
   const review = useReview(candidates);
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutateAsync, isPending, isSuccess } = useMutation({ mutationFn: importCandidates });
@@ -43,7 +44,7 @@ export function ImportReview({ header, candidates, file }: ImportReviewProps): R
         duplicate_count > 0 && t("imports.result.duplicates", { count: duplicate_count }),
       ]),
     );
-    goBack();
+    closeScreen();
   }
 
   return (

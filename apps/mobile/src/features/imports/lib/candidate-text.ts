@@ -3,6 +3,8 @@ import { t } from "i18next";
 
 import { joinDetails } from "@/shared/lib/text";
 
+import { isBankRequired } from "./review-rows";
+
 /** Why the candidate cannot be imported as it is; undefined when it is ready. */
 export function describeProblem(candidate: ImportCandidate): string | undefined {
   const { review_status, duplicate_of, position_error, has_swapped_coordinates } = candidate;
@@ -24,5 +26,9 @@ export function describeKind({ is_branch }: ImportCandidate): string {
 export function describeCandidate(candidate: ImportCandidate, isFromFile: boolean): string {
   const problem = describeProblem(candidate);
   if (!problem) return joinDetails([candidate.bank_name, describeKind(candidate)]);
-  return joinDetails([isFromFile && t("imports.row", { number: candidate.row_number }), problem]);
+  return joinDetails([
+    isFromFile && t("imports.row", { number: candidate.row_number }),
+    problem,
+    isBankRequired(candidate) && describeKind(candidate),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { MAX_ATM_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/features/atms/lib/limits";
@@ -9,7 +10,7 @@ import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
 
 import type { ReviewRow } from "./review-rows";
 
-export type CandidateBank = Pick<ReviewRow, "bank_id" | "bank_name">;
+type CandidateBank = Pick<ReviewRow, "bank_id" | "bank_name">;
 type CandidateFields<Coordinates> = {
   name: string;
   bank: CandidateBank;
@@ -33,7 +34,8 @@ export function useCandidateForm(
   options: CandidateFormOptions,
 ): ApiForm<CandidateFields<PositionText>, CandidateFields<Position>> {
   const { row, onSave, onClose } = options;
-  return useApiForm({
+  const { t } = useTranslation();
+  const apiForm = useApiForm({
     schema: z.object({
       name: createRequiredTextSchema(MAX_ATM_NAME_LENGTH),
       bank: z.custom<CandidateBank>(),
@@ -50,4 +52,8 @@ export function useCandidateForm(
       onSave({ ...row, ...bank, ...position, name, note, position_error: null }),
     onSuccess: onClose,
   });
+
+  // On a small screen, the position and its error are below the visible area.
+  const positionNotice = apiForm.form.formState.errors.position && t("admin.atmForm.checkPosition");
+  return { ...apiForm, errorMessage: positionNotice ?? apiForm.errorMessage };
 }

@@ -1,9 +1,9 @@
 import type { ImportCandidate } from "@laafi/api-types";
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { renderAsAdmin } from "@test/admin-console";
 import { confirmImport, createCandidate, renderImportScreen, WITHOUT_BANK } from "@test/imports";
 import { pressButton } from "@test/press-button";
-import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
 const GOUNGHIN = createCandidate();
@@ -29,7 +29,7 @@ test.each<[string, boolean, Partial<ImportCandidate>]>([
       duplicate_of: { name: "Gounghin", origin: "active_atm", distance_meters: 0 },
     },
   ],
-  ["Bank to choose", false, WITHOUT_BANK],
+  ["Bank to choose · Confirmed ATM", false, WITHOUT_BANK],
   ["Outside supported city", false, { review_status: "outside_city" }],
   [
     "Latitude and longitude swapped",
@@ -173,7 +173,7 @@ test("renders only the first rows of 5,000", async () => {
 test("offers a retry when the map data cannot be loaded", async () => {
   standInServer.forceRefusal("GET /admin/import/candidates", "server_error");
 
-  await renderApp("/admin/import", { signedInAs: standInServer.addAdmin() });
+  await renderAsAdmin("/admin/import");
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeVisible();
 });

@@ -1,8 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Upload from "lucide-react-native/icons/upload";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EmptyState } from "@/shared/components/ui/empty-state";
 import { IconButton } from "@/shared/components/ui/icon-button";
 import { QueryContent } from "@/shared/components/ui/query-content";
 import { Screen } from "@/shared/components/ui/screen";
@@ -14,19 +17,15 @@ import { mapDataQuery } from "../services/imports";
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const mapData = useQuery(mapDataQuery);
+  const isFileImport = useLocalSearchParams<{ source?: string }>().source === "file";
+  const mapData = useQuery({ ...mapDataQuery, enabled: !isFileImport });
   const [file, setFile] = useState<ParsedFile | null>(null);
-  const [isPickingFile, setIsPickingFile] = useState(false);
+  const [isPickingFile, setIsPickingFile] = useState(isFileImport);
   const preview = file?.preview ?? mapData.data;
+  const fileAction = { label: t("imports.file.title"), onPress: () => setIsPickingFile(true) };
   const header = {
     title: t("imports.title"),
-    actions: (
-      <IconButton
-        icon={Upload}
-        label={t("imports.file.title")}
-        onPress={() => setIsPickingFile(true)}
-      />
-    ),
+    actions: <IconButton icon={Upload} {...fileAction} />,
   };
 
   return (
@@ -35,12 +34,26 @@ export function ImportScreen(): ReactNode {
         <ImportReview key={file?.id} header={header} candidates={preview.candidates} file={file} />
       ) : (
         <Screen {...header}>
-          <QueryContent isPadded query={mapData}>
-            {() => null}
-          </QueryContent>
+          {isFileImport ? (
+            <EmptyState
+              icon={FileSpreadsheet}
+              message={t("imports.file.none")}
+              action={fileAction}
+            />
+          ) : (
+            <QueryContent isPadded query={mapData}>
+              {() => null}
+            </QueryContent>
+          )}
         </Screen>
       )}
-      {isPickingFile && <FileSheet onParsed={setFile} onClose={() => setIsPickingFile(false)} />}
+      {isPickingFile && (
+        <FileSheet
+          isReplacingList={preview !== undefined}
+          onParsed={setFile}
+          onClose={() => setIsPickingFile(false)}
+        />
+      )}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function OperatorActions({ operator }: { operator: OperatorAccount }): Re
 
   async function runAction(name: ActionName): Promise<void> {
     await ACTIONS[name].sendRequest(operator.id);
-    showSuccessToast(t(`operatorAccounts.actions.${name}.success`, { email: operator.email }));
+    showSuccessToast(t(`operatorAccounts.actions.${name}.done`, { email: operator.email }));
   }
 
   return (
@@ -44,7 +44,7 @@ export function OperatorActions({ operator }: { operator: OperatorAccount }): Re
         <ListRow
           key={name}
           icon={ACTIONS[name].icon}
-          title={t(`operatorAccounts.actions.${name}.label`)}
+          title={t(`operatorAccounts.actions.${name}.action`)}
           isDestructive={name === "deactivate"}
           onPress={() => setSelectedName(name)}
         />

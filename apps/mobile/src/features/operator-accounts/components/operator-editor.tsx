@@ -1,6 +1,5 @@
 import type { OperatorAccount } from "@laafi/api-types";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,6 +7,7 @@ import { BankField } from "@/features/banks/components/bank-field";
 import { Button } from "@/shared/components/ui/button";
 import { DiscardGuard } from "@/shared/components/ui/discard-guard";
 import { InlineError } from "@/shared/components/ui/inline-error";
+import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Typography } from "@/shared/components/ui/typography";
 import { formatCalendarTime } from "@/shared/lib/format";
@@ -17,16 +17,27 @@ import { OperatorActions } from "./operator-actions";
 import { OperatorStatusBadge } from "./operator-status-badge";
 import { useAssignmentForm } from "../lib/use-assignment-form";
 
-export function OperatorEditor({ operator }: { operator: OperatorAccount }): ReactNode {
+type OperatorEditorProps = { title: string; operator: OperatorAccount };
+
+export function OperatorEditor({ title, operator }: OperatorEditorProps): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
   const { form, submit, isSubmitting, hasUnsavedChanges, errorMessage } =
     useAssignmentForm(operator);
-  const { field, fieldState } = useController({ control: form.control, name: "bank_id" });
   const time = operator.last_login && formatCalendarTime(Date.parse(operator.last_login), now);
 
   return (
-    <>
+    <ScrollScreen
+      title={title}
+      footer={
+        form.formState.isDirty && (
+          <>
+            <InlineError message={errorMessage} />
+            <Button label={t("common.save")} isLoading={isSubmitting} onPress={submit} />
+          </>
+        )
+      }
+    >
       <Typography variant="section" className="pt-2">
         {operator.email}
       </Typography>
@@ -38,16 +49,10 @@ export function OperatorEditor({ operator }: { operator: OperatorAccount }): Rea
             : t("operatorAccounts.detail.neverSignedIn")}
         </Typography>
       </View>
-      <View className="gap-3">
-        <BankField value={field.value} onChange={field.onChange} />
-        <InlineError message={errorMessage} />
-        {fieldState.isDirty && (
-          <Button label={t("common.save")} isLoading={isSubmitting} onPress={submit} />
-        )}
-      </View>
+      <BankField control={form.control} name="bank_id" />
       <SectionTitle title={t("operatorAccounts.create.access")} />
       <OperatorActions operator={operator} />
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
-    </>
+    </ScrollScreen>
   );
 }

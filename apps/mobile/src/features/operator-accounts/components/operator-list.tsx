@@ -16,7 +16,7 @@ type OperatorListProps = { operators: OperatorAccount[]; onRefresh: () => Promis
 
 export function OperatorList({ operators, onRefresh }: OperatorListProps): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const refreshControl = useRefreshControl(onRefresh);
 
   if (operators.length === 0) {
@@ -26,13 +26,13 @@ export function OperatorList({ operators, onRefresh }: OperatorListProps): React
     <>
       <View className="px-5 pb-2 pt-1">
         <SearchField
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={setSearchText}
           placeholder={t("operatorAccounts.search")}
         />
       </View>
       <FlatList
-        data={searchOperators(operators, query)}
+        data={searchOperators(operators, searchText)}
         renderItem={({ item }) => <OperatorRow operator={item} />}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -42,7 +42,7 @@ export function OperatorList({ operators, onRefresh }: OperatorListProps): React
           <EmptyState
             icon={SearchX}
             message={t("operatorAccounts.noMatch")}
-            action={{ label: t("common.clearSearch"), onPress: () => setQuery("") }}
+            action={{ label: t("common.clearSearch"), onPress: () => setSearchText("") }}
           />
         }
       />

@@ -4,10 +4,10 @@ import { z } from "zod/v3";
 import { createEmailSchema, getPasswordFieldError } from "@/features/auth/lib/credential-fields";
 import { getFieldErrorCode } from "@/shared/lib/api/error-message";
 import { getLanguage } from "@/shared/lib/i18n";
-import { goBack } from "@/shared/lib/navigation";
 import { LANGUAGES, type Language } from "@/shared/lib/preferences";
 import { showSuccessToast } from "@/shared/lib/toast";
 import { useApiForm, type ApiForm } from "@/shared/lib/use-api-form";
+import { useCloseScreen } from "@/shared/lib/use-close-screen";
 
 import { createOperator } from "../services/operators";
 
@@ -37,6 +37,8 @@ function createSchema(): z.ZodType<NewOperatorValues> {
 }
 
 export function useNewOperatorForm(): ApiForm<NewOperatorValues> {
+  const closeScreen = useCloseScreen("/admin/operators");
+
   return useApiForm({
     schema: createSchema(),
     defaultValues: {
@@ -60,10 +62,10 @@ export function useNewOperatorForm(): ApiForm<NewOperatorValues> {
     onSuccess: ({ email, invitation_pending }) => {
       showSuccessToast(
         invitation_pending
-          ? t("operatorAccounts.actions.resendInvitation.success", { email })
-          : t("operatorAccounts.create.success", { email }),
+          ? t("operatorAccounts.actions.resendInvitation.done", { email })
+          : t("operatorAccounts.create.done", { email }),
       );
-      goBack();
+      closeScreen();
     },
   });
 }

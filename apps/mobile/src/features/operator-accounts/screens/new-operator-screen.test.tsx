@@ -1,17 +1,17 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderAsAdmin, selectBank } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { STAFF_PASSWORD, standInServer } from "@test/stand-in-server";
 
 const EMAIL = "monetique@example.org";
 
 async function fillOperatorForm() {
   const bank = standInServer.addBank({ name: "Ecobank" });
-  await renderApp("/admin/operators", { signedInAs: standInServer.addAdmin() });
-  await userEvent.press(screen.getByRole("button", { name: "Add an operator" }));
+  await renderAsAdmin("/admin/operators");
+  await pressButton("New operator");
   await userEvent.paste(await screen.findByLabelText("E-mail address"), EMAIL);
-  await userEvent.press(screen.getByRole("button", { name: "Bank" }));
-  await userEvent.press(await screen.findByRole("radio", { name: "Ecobank" }));
+  await selectBank("Ecobank");
   return bank;
 }
 
@@ -23,7 +23,7 @@ async function choosePassword(password: string) {
 test("lists the invited operator", async () => {
   await fillOperatorForm();
 
-  await userEvent.press(screen.getByRole("button", { name: "Send the invitation" }));
+  await pressButton("Send the invitation");
 
   expect(await screen.findByRole("button", { name: EMAIL })).toHaveTextContent(/Invited/);
 });
@@ -34,7 +34,7 @@ test("sends an invitation with its language and without an abandoned password", 
   await userEvent.press(screen.getByRole("tab", { name: "Invitation" }));
   await userEvent.press(screen.getByRole("radio", { name: "Invitation in French" }));
 
-  await userEvent.press(screen.getByRole("button", { name: "Send the invitation" }));
+  await pressButton("Send the invitation");
 
   await screen.findByText(`Invitation sent to ${EMAIL}.`);
   expect(standInServer.getRequests("POST /admin/operators").map(({ body }) => body)).toEqual([
@@ -46,7 +46,7 @@ test("creates an operator with a password", async () => {
   await fillOperatorForm();
   await choosePassword(STAFF_PASSWORD);
 
-  await userEvent.press(screen.getByRole("button", { name: "Create the account" }));
+  await pressButton("Create the account");
 
   await screen.findByText(`Account created for ${EMAIL}.`);
   expect(standInServer.staff[1]).toMatchObject({ email: EMAIL, password: STAFF_PASSWORD });
@@ -56,7 +56,7 @@ test("requires the password when no invitation is sent", async () => {
   await fillOperatorForm();
   await choosePassword("");
 
-  await userEvent.press(screen.getByRole("button", { name: "Create the account" }));
+  await pressButton("Create the account");
 
   expect(await screen.findByRole("alert")).toHaveTextContent("This field is required.");
 });
@@ -71,7 +71,31 @@ test.each([
   await fillOperatorForm();
   await choosePassword("zx9");
 
-  await userEvent.press(screen.getByRole("button", { name: "Create the account" }));
+  await pressButton("Create the account");
 
   expect(await screen.findByHintText(message)).toHaveDisplayValue(expectedValue);
+});
+
+test("stays on the list when the creation completes after the admin has gone back", async () => {
+  const releaseRequests = standInServer.holdRequests("POST /admin/operators");
+  await fillOperatorForm();
+  await pressButton("Send the invitation");
+  await pressButton("Back");
+
+  releaseRequests();
+
+  await screen.findByText(`Invitation sent to ${EMAIL}.`);
+  expect(screen.getByRole("heading", { name: "Operators" })).toBeVisible();
+});
+
+test("lists an operator whose creation response was lost", async () => {
+  standInServer.forceLostResponse("POST /admin/operators");
+  await fillOperatorForm();
+  await pressButton("Send the invitation");
+  await screen.findByText("No connection, try again");
+
+  await pressButton("Back");
+  await pressButton("Discard");
+
+  expect(await screen.findByRole("button", { name: EMAIL })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,7 +18,6 @@ export function NewOperatorScreen(): ReactNode {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, hasUnsavedChanges, errorMessage } = useNewOperatorForm();
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: "bank_id" });
   const accessMethod = useWatch({ control, name: "accessMethod" });
 
   return (
@@ -37,11 +36,7 @@ export function NewOperatorScreen(): ReactNode {
     >
       <View className="gap-4">
         <EmailField control={control} name="email" autoComplete="off" />
-        <BankField
-          value={field.value}
-          onChange={field.onChange}
-          error={fieldState.error?.message}
-        />
+        <BankField control={control} name="bank_id" />
       </View>
       <SectionTitle title={t("operatorAccounts.create.access")} />
       <AccessFields control={control} />

@@ -1,24 +1,20 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderAsAdmin, selectBank } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { standInServer, type StoredStaff } from "@test/stand-in-server";
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openOperator(fields: Partial<StoredStaff> = {}) {
   const operator = standInServer.addOperator(fields);
   standInServer.addBank({ name: "Coris Bank" });
-  await renderApp("/admin/operators", { signedInAs: standInServer.addAdmin() });
+  await renderAsAdmin("/admin/operators");
   await pressButton(operator.email);
   return operator;
 }
 
 test("lists the operator under its new bank after a reassignment", async () => {
   const { email } = await openOperator();
-  await pressButton("Bank");
-  await userEvent.press(await screen.findByRole("radio", { name: "Coris Bank" }));
+  await selectBank("Coris Bank");
 
   await pressButton("Save");
 
@@ -56,7 +52,20 @@ test("offers no invitation to an operator that has a password", async () => {
 });
 
 test("says that an unknown operator does not exist", async () => {
-  await renderApp("/admin/operators/unknown", { signedInAs: standInServer.addAdmin() });
+  await renderAsAdmin("/admin/operators/unknown");
 
   expect(await screen.findByText("This item no longer exists.")).toBeVisible();
+});
+
+test("stays on the list when a reassignment completes after the admin has gone back", async () => {
+  const releaseRequests = standInServer.holdRequests("PATCH /admin/operators/{id}");
+  await openOperator();
+  await selectBank("Coris Bank");
+  await pressButton("Save");
+  await pressButton("Back");
+
+  releaseRequests();
+
+  await screen.findByText("Operator assigned to Coris Bank.");
+  expect(screen.getByRole("heading", { name: "Operators" })).toBeVisible();
 });

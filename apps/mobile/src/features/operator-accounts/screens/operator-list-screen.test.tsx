@@ -1,10 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderAsAdmin } from "@test/admin-console";
 import { standInServer } from "@test/stand-in-server";
 
 function renderList() {
-  return renderApp("/admin/operators", { signedInAs: standInServer.addAdmin() });
+  return renderAsAdmin("/admin/operators");
 }
 
 test("says what to do when there is no operator", async () => {

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,8 +19,8 @@ export function OperatorListScreen(): ReactNode {
       title={t("operatorAccounts.title")}
       footer={
         <Button
-          icon={UserRoundPlus}
-          label={t("operatorAccounts.create.action")}
+          icon={Plus}
+          label={t("operatorAccounts.create.title")}
           onPress={() => router.navigate("/admin/operators/new")}
         />
       }

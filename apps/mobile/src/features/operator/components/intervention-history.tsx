@@ -31,7 +31,7 @@ export function InterventionHistory({ atmId, header }: InterventionHistoryProps)
           title={t("operator.servicedAt", {
             time: formatCalendarTime(Date.parse(created_at), now),
           })}
-          subtitle={operator_email}
+          subtitle={operator_email ?? undefined}
         />
       )}
       emptyState={<EmptyState icon={Wrench} message={t("operator.noInterventions")} />}

@@ -1,12 +1,11 @@
 import type { OperatorAtm, OperatorAtmList as AtmListData } from "@laafi/api-types";
-import { router } from "expo-router";
-import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { useBanksById } from "@/features/atms/lib/use-atm-data";
+import { NoAtmsState } from "@/features/banks/components/no-atms-state";
 import { EmptyState } from "@/shared/components/ui/empty-state";
 import { SearchField } from "@/shared/components/ui/search-field";
 import { createSearchMatcher } from "@/shared/lib/search";
@@ -23,10 +22,10 @@ export function OperatorAtmList({ list, header }: OperatorAtmListProps): ReactNo
   const { t } = useTranslation();
   const banksById = useBanksById();
   const refreshControl = useRefreshControl(refreshOperatorData);
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const [atmToService, setAtmToService] = useState<OperatorAtm | null>(null);
   const sortedAtms = useMemo(() => sortWorstFirst(list.atms), [list.atms]);
-  const isMatch = createSearchMatcher(useDeferredValue(query));
+  const isMatch = createSearchMatcher(useDeferredValue(searchText));
   const hasAtms = list.atms.length > 0;
 
   function getShownBankName(atm: OperatorAtm): string | undefined {
@@ -58,8 +57,8 @@ export function OperatorAtmList({ list, header }: OperatorAtmListProps): ReactNo
             {hasAtms && (
               <View className="pb-1 pt-2">
                 <SearchField
-                  value={query}
-                  onChangeText={setQuery}
+                  value={searchText}
+                  onChangeText={setSearchText}
                   placeholder={t("operator.search")}
                 />
               </View>
@@ -71,14 +70,10 @@ export function OperatorAtmList({ list, header }: OperatorAtmListProps): ReactNo
             <EmptyState
               icon={SearchX}
               message={t("operator.noMatch")}
-              action={{ label: t("common.clearSearch"), onPress: () => setQuery("") }}
+              action={{ label: t("common.clearSearch"), onPress: () => setSearchText("") }}
             />
           ) : (
-            <EmptyState
-              icon={MapPinOff}
-              message={t("atms.empty")}
-              action={{ label: t("atms.suggest"), onPress: () => router.navigate("/suggest") }}
-            />
+            <NoAtmsState />
           )
         }
       />

@@ -1,12 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { advanceTime } from "@test/device";
+import { pressButton } from "@test/press-button";
 import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openSheet() {
   const atm = standInServer.addAtm({ name: "Pissy", faultCount: 2 });

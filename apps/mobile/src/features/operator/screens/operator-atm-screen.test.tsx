@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "@test/press-button";
 import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -47,8 +48,8 @@ test("Mark serviced updates the status card", async () => {
   await openAtm();
   await screen.findByText("Out of order for 35 min");
 
-  await userEvent.press(screen.getByRole("button", { name: "Mark serviced" }));
-  await userEvent.press(screen.getByRole("button", { name: "Confirm servicing" }));
+  await pressButton("Mark serviced");
+  await pressButton("Confirm servicing");
 
   expect(await screen.findByText("Working")).toBeVisible();
 });
@@ -65,7 +66,7 @@ test.each(["not_found", "permission_denied"] as const)("%s leads to the console"
   standInServer.forceRefusal("GET /operator/atms/{id}", code);
   await openAtm();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Open the console" }));
+  await pressButton("Open the console");
 
   expect(await screen.findByRole("tab", { name: "ATMs" })).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { renderAsAdmin } from "@test/admin-console";
+import { pressButton } from "@test/press-button";
 import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -68,13 +70,21 @@ test("a bank without ATMs shows the empty state", async () => {
   expect(screen.getByText("No cash machines registered yet.")).toBeVisible();
 });
 
+test("an admin can create the first ATM from the empty state", async () => {
+  await renderAsAdmin("/operator");
+
+  await pressButton("New ATM");
+
+  expect(await screen.findByLabelText("Name")).toBeVisible();
+});
+
 test("Retry loads the list after a server error", async () => {
   standInServer.addAtm({ name: "GAB Pissy" });
   const restoreRoute = standInServer.forceRefusal("GET /operator/atms", "server_error");
   await openConsole();
   restoreRoute();
 
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("GAB Pissy")).toBeVisible();
 });
@@ -119,14 +129,14 @@ describe("bank selection", () => {
       name: "GAB Zogona",
       bank_id: standInServer.addBank({ name: "Coris" }).id,
     });
-    await renderApp(`/operator?bankId=${ecobank.id}`, { signedInAs: standInServer.addAdmin() });
+    await renderAsAdmin(`/operator?bankId=${ecobank.id}`);
     await screen.findByText("GAB Pissy");
   }
 
   test("an admin switches to another bank", async () => {
     await openEcobankAsAdmin();
 
-    await userEvent.press(screen.getByRole("button", { name: "Ecobank" }));
+    await pressButton("Ecobank");
     await userEvent.press(await screen.findByText("Coris"));
 
     await waitFor(() => expect(getListedNames()).toEqual(["GAB Zogona"]));
@@ -138,6 +148,15 @@ describe("bank selection", () => {
     await userEvent.press(screen.getByRole("radio", { name: "Whole city" }));
 
     await waitFor(() => expect(getListedNames()).toEqual(["GAB Pissy", "GAB Zogona"]));
+  });
+
+  test("the switcher offers no new bank", async () => {
+    await openEcobankAsAdmin();
+
+    await pressButton("Ecobank");
+
+    await screen.findByText("Coris");
+    expect(screen.queryByText("New bank")).toBeNull();
   });
 
   test("an operator has no bank switcher", async () => {

@@ -13,7 +13,7 @@ import { shareReportExport, type PeriodDays } from "../services/statistics";
 /** An export covers one bank, so the button first asks for one when `bank` is null. */
 export function ExportButton({ bank, days }: { bank: Bank | null; days: PeriodDays }): ReactNode {
   const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const { mutate: exportReports, isPending } = useMutation({
     mutationFn: (exportedBank: Bank) => shareReportExport(exportedBank, days),
     onError: showErrorToast,
@@ -25,10 +25,10 @@ export function ExportButton({ bank, days }: { bank: Bank | null; days: PeriodDa
         icon={Share}
         label={t("statistics.export.action")}
         isLoading={isPending}
-        onPress={() => (bank ? exportReports(bank) : setIsPickerOpen(true))}
+        onPress={() => (bank ? exportReports(bank) : setIsPicking(true))}
       />
-      {isPickerOpen && (
-        <BankPickerSheet onSelect={exportReports} onClose={() => setIsPickerOpen(false)} />
+      {isPicking && (
+        <BankPickerSheet onSelect={exportReports} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 import { shareAsync } from "expo-sharing";
 import { Polyline } from "react-native-svg";
 
+import { pressButton } from "@test/press-button";
 import { renderApp } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
@@ -89,7 +90,7 @@ describe("chart", () => {
   test("lists its values as text", async () => {
     await openStatistics();
 
-    await userEvent.press(screen.getByRole("button", { name: "Show the values" }));
+    await pressButton("Show the values");
 
     expect(screen.getAllByText(/^Jan \d+$/)).toHaveLength(2);
   });
@@ -131,4 +132,15 @@ describe("export", () => {
     expect(await screen.findByText("No connection, try again")).toBeOnTheScreen();
     expect(shareAsync).not.toHaveBeenCalled();
   });
+});
+
+test("refreshes the figures on return from an ATM", async () => {
+  standInServer.forceRefusal("GET /operator/atms/{id}", "server_error");
+  await openStatistics();
+  await pressButton(/Pissy/);
+  standInServer.respondWith(ROUTE, { ...STATISTICS, median_servicing_seconds: 600 });
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("10 min")).toBeVisible();
 });

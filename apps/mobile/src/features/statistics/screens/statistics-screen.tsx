@@ -1,20 +1,19 @@
 import type { Statistics } from "@laafi/api-types";
 import { useQuery } from "@tanstack/react-query";
-import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { STAFF_KEY } from "@/features/auth/services/staff-api";
 import { BankSwitcher } from "@/features/banks/components/bank-switcher";
+import { NoAtmsState } from "@/features/banks/components/no-atms-state";
 import { useSelectedBankId } from "@/features/banks/lib/use-selected-bank-id";
-import { EmptyState } from "@/shared/components/ui/empty-state";
 import { QueryContent } from "@/shared/components/ui/query-content";
 import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
 import { SegmentedControl } from "@/shared/components/ui/segmented-control";
 import { SkeletonBlock, SkeletonGroup } from "@/shared/components/ui/skeleton";
 import { Typography } from "@/shared/components/ui/typography";
-import { goBack } from "@/shared/lib/navigation";
+import { useRefetchOnFocus } from "@/shared/lib/use-refetch-on-focus";
 import { useRefreshControl } from "@/shared/lib/use-refresh-control";
 
 import { AvailabilityCard } from "../components/availability-card";
@@ -36,10 +35,7 @@ function StatisticsSkeleton(): ReactNode {
 
 function StatisticsContent({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
-  if (statistics.availability === null) {
-    const action = { label: t("common.back"), onPress: goBack };
-    return <EmptyState icon={ChartColumn} message={t("atms.empty")} action={action} />;
-  }
+  if (statistics.availability === null) return <NoAtmsState />;
 
   return (
     <>
@@ -63,6 +59,7 @@ export function StatisticsScreen(): ReactNode {
     queryFn: () => fetchStatistics(bankId, days),
   });
   const refreshControl = useRefreshControl(query.refetch);
+  useRefetchOnFocus(query.refetch);
 
   return (
     <ScrollScreen

@@ -3,6 +3,7 @@ import { t } from "i18next";
 
 import { fetchStaffData } from "@/features/auth/services/staff-api";
 import { getAdapters } from "@/shared/lib/adapters";
+import { readDownload } from "@/shared/lib/api/download";
 import { getLanguage } from "@/shared/lib/i18n";
 import { normalizeSearchText } from "@/shared/lib/search";
 import { getServerNow } from "@/shared/lib/server-clock";
@@ -33,12 +34,15 @@ export async function shareReportExport(bank: Bank, days: PeriodDays): Promise<v
   const query = { bank_id: bank.id, days, language: getLanguage() };
   // Decoding the body as text would drop the byte order mark that Excel needs.
   const content = await fetchStaffData(
-    (api) => api.GET("/operator/reports/export", { params: { query }, parseAs: "arrayBuffer" }),
+    (api) =>
+      api
+        .GET("/operator/reports/export", { params: { query }, parseAs: "stream" })
+        .then(readDownload),
     SLOW_REQUEST_OPTIONS,
   );
   await getAdapters().files.shareFile({
     name: buildExportFileName(bank),
     mimeType: "text/csv",
-    content: new Uint8Array(content),
+    content,
   });
 }

@@ -1,18 +1,14 @@
 import type { admin as french } from "../fr/admin";
 
 export const admin: typeof french = {
-  backToList: "Back to the list",
   home: {
     title: "Admin Console",
     network: "Network",
     monitoring: "Monitoring",
     import: "Import from map data",
     moderation: "Moderation",
-    console: "A bank’s console",
-    statistics: "Statistics",
-    operators: "Operators",
     pending: "{{pendingCount}} to review",
-    inviteOperator: "Invite an operator to mark their bank’s repairs.",
+    inviteOperator: "Invite an operator to mark their bank’s ATMs as serviced.",
     firstStep: {
       title: "The map is empty",
       message:
@@ -29,7 +25,6 @@ export const admin: typeof french = {
     active: { tab: "Active ({{atmCount}})", empty: "Every ATM is retired." },
     retired: { tab: "Retired ({{atmCount}})", empty: "No ATM has been retired." },
     noMatch: "No ATM in this list matches your search.",
-    showAll: "Show all",
   },
   atmForm: {
     name: "Name",
@@ -39,6 +34,7 @@ export const admin: typeof french = {
       active: "Probable duplicate: “{{name}}”, of the same bank, is {{meters}} m away.",
       retired: "Probable duplicate: “{{name}}”, retired, is {{meters}} m away. You can restore it.",
     },
+    chooseBank: "Choose this ATM’s bank.",
     checkPosition: "Check the coordinates.",
     saveDuplicate: "Save despite the duplicate",
     saved: "ATM saved: {{name}}",
@@ -61,7 +57,7 @@ export const admin: typeof french = {
   },
   params: {
     title: "Rule parameters",
-    saved: "Rules updated",
+    saved: "Rules updated.",
     sections: {
       thresholds: "Thresholds",
       durations: "Back to normal",
@@ -120,7 +116,7 @@ export const admin: typeof french = {
       title: "Dismiss this suggestion?",
       message: "It leaves the list for good, and no ATM is created.",
       confirm: "Dismiss the suggestion",
-      done: "Suggestion dismissed",
+      done: "Suggestion dismissed.",
     },
   },
 };

@@ -53,6 +53,6 @@ export const auth: typeof french = {
     current: "Current password",
     new: "New password",
     note: "Your other phones will be signed out.",
-    success: "Password changed.",
+    done: "Password changed.",
   },
 };

@@ -4,6 +4,8 @@ export const banks: typeof french = {
   title: "Banks",
   label: "Bank",
   choose: "Choose a bank",
+  wholeCity: "Whole city",
+  oneBank: "One bank",
   create: "New bank",
   rename: "Rename the bank",
   empty: "No banks yet. Create the first one.",

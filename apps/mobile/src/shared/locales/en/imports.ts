@@ -12,7 +12,7 @@ export const imports: typeof french = {
     bank_required: "To check",
     invalid: "To fix",
     duplicate: "Duplicate",
-    outside_city: "Refused",
+    outside_city: "Out of area",
   },
   kind: { atm: "Confirmed ATM", branch: "Branch" },
   row: "Row {{number}}",
@@ -51,21 +51,19 @@ export const imports: typeof french = {
   file: {
     title: "Import a file",
     choose: "Choose a file",
+    none: "No file chosen.",
     formats: { title: "CSV, XLSX or GeoJSON", description: "Up to 5 MB and 5,000 rows." },
     requiredColumns: {
       title: "Required columns",
       description: "Latitude and Longitude, or a single Coordinates column.",
     },
-    optionalColumns: { title: "Optional columns", description: "Name, Bank, Note." },
+    optionalColumns: { title: "Optional columns", description: "Name, Bank, Landmark." },
     replacesList: "The file replaces the current list and your changes.",
     tooLarge: "This file is over 5 MB, or too large once uncompressed.",
   },
   edit: {
     title: "Check this ATM",
-    name: "Name",
-    note: "Note (optional)",
     newBank: "The import will create this bank.",
-    invalidPosition: "Correct the position.",
     apply: "Apply",
   },
   confirm: {

@@ -3,11 +3,10 @@ import type { operatorAccounts as french } from "../fr/operator-accounts";
 export const operatorAccounts: typeof french = {
   title: "Operators",
   search: "E-mail or bank",
-  empty: "No operators yet. Add one so that their bank can mark its repairs.",
-  noMatch: "No operator matches this search.",
+  empty: "No operators yet. Invite one to mark their bank’s ATMs as serviced.",
+  noMatch: "No operator matches your search.",
   status: { active: "Active", invited: "Invited", deactivated: "Deactivated" },
   create: {
-    action: "Add an operator",
     title: "New operator",
     access: "Access",
     methods: { invitation: "Invitation", password: "Password" },
@@ -16,7 +15,7 @@ export const operatorAccounts: typeof french = {
     languages: { fr: "Invitation in French", en: "Invitation in English" },
     submit: { invitation: "Send the invitation", password: "Create the account" },
     emailTaken: "An account already exists with this address.",
-    success: "Account created for {{email}}.",
+    done: "Account created for {{email}}.",
   },
   detail: {
     title: "Operator",
@@ -26,26 +25,26 @@ export const operatorAccounts: typeof french = {
   },
   actions: {
     resendInvitation: {
-      label: "Resend the invitation",
+      action: "Resend the invitation",
       title: "Resend the invitation?",
       message: "A new link to choose a password will be sent to this address.",
       confirm: "Resend",
-      success: "Invitation sent to {{email}}.",
+      done: "Invitation sent to {{email}}.",
     },
     deactivate: {
-      label: "Deactivate the account",
+      action: "Deactivate the account",
       title: "Deactivate this account?",
       message:
-        "The operator is signed out at once and gets no more alerts. Their interventions stay in the history.",
+        "The operator is signed out at once and gets no more alerts. Their servicing stays in the history.",
       confirm: "Deactivate",
-      success: "Account deactivated.",
+      done: "Account deactivated.",
     },
     reactivate: {
-      label: "Reactivate the account",
+      action: "Reactivate the account",
       title: "Reactivate this account?",
       message: "The operator will be able to sign in again and service their bank’s ATMs.",
       confirm: "Reactivate",
-      success: "Account reactivated.",
+      done: "Account reactivated.",
     },
   },
 };

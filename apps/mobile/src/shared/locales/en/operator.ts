@@ -2,8 +2,6 @@ import type { operator as french } from "../fr/operator";
 
 export const operator: typeof french = {
   title: "Operator Console",
-  wholeCity: "Whole city",
-  selectBank: "One bank",
   tabs: {
     atms: "ATMs",
     reports: "Reports",

@@ -1,16 +1,12 @@
 export const admin = {
-  backToList: "Revenir à la liste",
   home: {
     title: "Administration",
     network: "Réseau",
     monitoring: "Suivi",
     import: "Importer depuis la carte",
     moderation: "Modération",
-    console: "Console d’une banque",
-    statistics: "Statistiques",
-    operators: "Opérateurs",
     pending: "{{pendingCount}} à traiter",
-    inviteOperator: "Invitez un opérateur : il déclarera les réparations de sa banque.",
+    inviteOperator: "Invitez un opérateur : il enregistrera les réparations de sa banque.",
     firstStep: {
       title: "La carte est vide",
       message:
@@ -24,10 +20,9 @@ export const admin = {
     create: "Nouveau GAB",
     edit: "Modifier le GAB",
     search: "Nom, banque ou repère",
-    active: { tab: "Actifs ({{atmCount}})", empty: "Tous les GAB sont retirés." },
+    active: { tab: "Actifs ({{atmCount}})", empty: "Tous les GAB ont été retirés." },
     retired: { tab: "Retirés ({{atmCount}})", empty: "Aucun GAB n’a été retiré." },
     noMatch: "Aucun GAB de cette liste ne correspond à votre recherche.",
-    showAll: "Tout afficher",
   },
   atmForm: {
     name: "Nom",
@@ -38,7 +33,8 @@ export const admin = {
       retired:
         "Doublon probable : « {{name}} », retiré, est à {{meters}} m. Vous pouvez le rétablir.",
     },
-    checkPosition: "Vérifiez la latitude et la longitude.",
+    chooseBank: "Choisissez la banque de ce GAB.",
+    checkPosition: "Vérifiez les coordonnées.",
     saveDuplicate: "Enregistrer malgré le doublon",
     saved: "GAB enregistré : {{name}}",
     photoFailed: "Le GAB est enregistré, mais pas sa photo. {{reason}}",
@@ -60,7 +56,7 @@ export const admin = {
   },
   params: {
     title: "Paramètres des règles",
-    saved: "Règles mises à jour",
+    saved: "Règles mises à jour.",
     sections: {
       thresholds: "Seuils",
       durations: "Retour à la normale",
@@ -70,8 +66,8 @@ export const admin = {
     fields: {
       warn_threshold: "Seuil « Incertain »",
       fault_threshold: "Seuil « En panne »",
-      decay_hours: "Un signalement en moins toutes les (heures)",
-      expiry_hours: "Un signalement expire après (heures)",
+      decay_hours: "Délai pour décompter un signalement (heures)",
+      expiry_hours: "Durée de validité d’un signalement (heures)",
       cooldown_minutes: "Délai entre deux signalements (minutes)",
       city_bounds: {
         minLat: "Latitude sud",
@@ -83,11 +79,11 @@ export const admin = {
     effects: {
       invalid: "L’effet s’affiche ici dès que les valeurs saisies sont valides.",
       thresholds_one:
-        "Un GAB passe « Incertain » dès {{count}} signalement de panne, puis « En panne » dès {{faultThreshold}}.",
+        "Un GAB passe à « Incertain » dès {{count}} signalement de panne, puis à « En panne » dès {{faultThreshold}}.",
       thresholds_other:
-        "Un GAB passe « Incertain » dès {{count}} signalements de panne, puis « En panne » dès {{faultThreshold}}.",
+        "Un GAB passe à « Incertain » dès {{count}} signalements de panne, puis à « En panne » dès {{faultThreshold}}.",
       durations:
-        "Sans autre signalement, un GAB qui vient de passer « En panne » revient « En service » en {{hours}} h.",
+        "Sans autre signalement, un GAB qui vient de passer à « En panne » revient à « En service » en {{hours}} h.",
       cooldown: "Après un signalement, un téléphone attend {{duration}} avant le suivant.",
       noCooldown: "Un seul téléphone peut signaler tous les GAB à la suite, sans attendre.",
       bounds: "La zone couverte mesure {{width}} d’ouest en est et {{height}} du sud au nord.",
@@ -118,7 +114,7 @@ export const admin = {
       title: "Écarter cette proposition ?",
       message: "Elle quitte définitivement la liste et aucun GAB n’est créé.",
       confirm: "Écarter la proposition",
-      done: "Proposition écartée",
+      done: "Proposition écartée.",
     },
   },
 };

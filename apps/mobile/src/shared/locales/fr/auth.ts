@@ -24,11 +24,11 @@ export const auth = {
   },
   forgotPassword: {
     title: "Mot de passe oublié ?",
-    subtitle: "Recevez par e-mail un lien pour en choisir un nouveau.",
+    subtitle: "Recevez par e-mail un lien pour choisir un nouveau mot de passe.",
     submit: "Envoyer le lien",
     sentTitle: "Consultez vos e-mails",
     sentMessage:
-      "Si un compte existe pour {{email}}, un lien va y arriver. Pensez à regarder dans les courriers indésirables.",
+      "Si un compte existe pour {{email}}, vous allez recevoir un lien. Pensez à vérifier vos courriers indésirables.",
     backToSignIn: "Revenir à la connexion",
   },
   account: {
@@ -51,6 +51,6 @@ export const auth = {
     current: "Mot de passe actuel",
     new: "Nouveau mot de passe",
     note: "Vos autres téléphones seront déconnectés.",
-    success: "Mot de passe modifié.",
+    done: "Mot de passe modifié.",
   },
 };

@@ -2,6 +2,8 @@ export const banks = {
   title: "Banques",
   label: "Banque",
   choose: "Choisir une banque",
+  wholeCity: "Toute la ville",
+  oneBank: "Une banque",
   create: "Nouvelle banque",
   rename: "Renommer la banque",
   empty: "Aucune banque pour l’instant. Créez la première.",

@@ -10,7 +10,7 @@ export const imports = {
     bank_required: "À vérifier",
     invalid: "À corriger",
     duplicate: "Doublon",
-    outside_city: "Refusé",
+    outside_city: "Hors zone",
   },
   kind: { atm: "GAB confirmé", branch: "Agence" },
   row: "Ligne {{number}}",
@@ -44,11 +44,12 @@ export const imports = {
   attribution: "© les contributeurs d’OpenStreetMap (ODbL) · GeoNames (CC BY 4.0)",
   nothingSaved: "Rien n’est enregistré avant votre confirmation.",
   submit_zero: "Importer",
-  submit_one: "Importer {{count}} distributeur",
-  submit_other: "Importer {{count, number}} distributeurs",
+  submit_one: "Importer {{count}} GAB",
+  submit_other: "Importer {{count, number}} GAB",
   file: {
     title: "Importer un fichier",
     choose: "Choisir un fichier",
+    none: "Aucun fichier choisi.",
     formats: { title: "CSV, XLSX ou GeoJSON", description: "Jusqu’à 5 Mo et 5 000 lignes." },
     requiredColumns: {
       title: "Colonnes obligatoires",
@@ -60,10 +61,7 @@ export const imports = {
   },
   edit: {
     title: "Vérifier ce GAB",
-    name: "Nom",
-    note: "Repère (facultatif)",
     newBank: "Cette banque sera créée à l’import.",
-    invalidPosition: "Corrigez la position.",
     apply: "Appliquer",
   },
   confirm: {

@@ -2,11 +2,10 @@ export const operatorAccounts = {
   title: "Opérateurs",
   search: "E-mail ou banque",
   empty:
-    "Aucun opérateur pour l’instant. Ajoutez-en un pour que sa banque indique ses réparations.",
-  noMatch: "Aucun opérateur ne correspond à cette recherche.",
+    "Aucun opérateur pour l’instant. Invitez-en un : il enregistrera les réparations de sa banque.",
+  noMatch: "Aucun opérateur ne correspond à votre recherche.",
   status: { active: "Actif", invited: "Invité", deactivated: "Désactivé" },
   create: {
-    action: "Ajouter un opérateur",
     title: "Nouvel opérateur",
     access: "Accès",
     methods: { invitation: "Invitation", password: "Mot de passe" },
@@ -15,7 +14,7 @@ export const operatorAccounts = {
     languages: { fr: "Invitation en français", en: "Invitation en anglais" },
     submit: { invitation: "Envoyer l’invitation", password: "Créer le compte" },
     emailTaken: "Un compte existe déjà avec cette adresse.",
-    success: "Compte créé pour {{email}}.",
+    done: "Compte créé pour {{email}}.",
   },
   detail: {
     title: "Opérateur",
@@ -25,26 +24,27 @@ export const operatorAccounts = {
   },
   actions: {
     resendInvitation: {
-      label: "Renvoyer l’invitation",
+      action: "Renvoyer l’invitation",
       title: "Renvoyer l’invitation ?",
       message: "Un nouveau lien pour choisir un mot de passe sera envoyé à cette adresse.",
       confirm: "Renvoyer",
-      success: "Invitation envoyée à {{email}}.",
+      done: "Invitation envoyée à {{email}}.",
     },
     deactivate: {
-      label: "Désactiver le compte",
+      action: "Désactiver le compte",
       title: "Désactiver ce compte ?",
       message:
-        "L’opérateur est déconnecté aussitôt et ne reçoit plus d’alertes. Ses interventions restent dans l’historique.",
+        "L’opérateur est déconnecté aussitôt et ne reçoit plus d’alertes. Ses réparations restent dans l’historique.",
       confirm: "Désactiver",
-      success: "Compte désactivé.",
+      done: "Compte désactivé.",
     },
     reactivate: {
-      label: "Réactiver le compte",
+      action: "Réactiver le compte",
       title: "Réactiver ce compte ?",
-      message: "L’opérateur pourra de nouveau se connecter et intervenir sur les GAB de sa banque.",
+      message:
+        "L’opérateur pourra de nouveau se connecter et enregistrer les réparations de sa banque.",
       confirm: "Réactiver",
-      success: "Compte réactivé.",
+      done: "Compte réactivé.",
     },
   },
 };

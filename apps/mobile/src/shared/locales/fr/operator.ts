@@ -1,7 +1,5 @@
 export const operator = {
   title: "Console opérateur",
-  wholeCity: "Toute la ville",
-  selectBank: "Une banque",
   tabs: {
     atms: "Distributeurs",
     reports: "Signalements",

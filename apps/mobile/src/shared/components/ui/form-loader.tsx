@@ -2,9 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ErrorState } from "@/shared/components/ui/error-state";
-import { ScrollScreen } from "@/shared/components/ui/scroll-screen";
-import { SkeletonBlock, SkeletonGroup } from "@/shared/components/ui/skeleton";
+import { ErrorState } from "./error-state";
+import { ScrollScreen } from "./scroll-screen";
+import { SkeletonBlock, SkeletonGroup } from "./skeleton";
 
 const SKELETON_FIELD_COUNT = 4;
 

@@ -2,9 +2,10 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/shared/components/ui/empty-state";
-import { Screen } from "@/shared/components/ui/screen";
 import { goBack } from "@/shared/lib/navigation";
+
+import { EmptyState } from "./empty-state";
+import { Screen } from "./screen";
 
 export function MissingRecord({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function MissingRecord({ title }: { title: string }): ReactNode {
       <EmptyState
         icon={SearchX}
         message={t("errors.api.not_found")}
-        action={{ label: t("admin.backToList"), onPress: goBack }}
+        action={{ label: t("common.back"), onPress: goBack }}
       />
     </Screen>
   );
