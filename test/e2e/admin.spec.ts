@@ -1,10 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { clickButton } from "./acceptance/actions";
 import { expect, test } from "./harness";
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function fillAtmForm(page: Page): Promise<void> {
   await page.getByRole("textbox", { name: "Name" }).fill("Coris Larlé");

@@ -1,7 +1,7 @@
-import type { Page } from "@playwright/test";
-
+import { captureFormStates } from "./form-states";
 import { captureState } from "./harness";
 import type { ApiServer } from "../e2e/harness/api-server";
+import { clickButton } from "../e2e/acceptance/actions";
 
 const role = "admin";
 const LONG_NAME =
@@ -13,10 +13,6 @@ const EMPTY_OVERVIEW = {
   pending_comment_count: 0,
   pending_suggestion_count: 0,
 };
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function createLongNameAtm(api: ApiServer, active: boolean): Promise<void> {
   const { banks } = await api.fetchAtmList();
@@ -35,6 +31,7 @@ for (const { name, path, apiPath = path, emptyBody } of LOADING_SCREENS) {
   captureState(`${name}-empty`, { path, role, intercept: { [apiPath]: { json: emptyBody } } });
   captureState(`${name}-loading`, { path, role, intercept: { [apiPath]: "pending" } });
   captureState(`${name}-offline`, { path, role, intercept: { [apiPath]: "offline" } });
+  captureState(`${name}-error`, { path, role, intercept: { [apiPath]: "server_error" } });
 }
 
 captureState("atms-no-match", {
@@ -146,5 +143,28 @@ captureState("form-retire", {
     await page.getByRole("searchbox").fill(LONG_NAME);
     await page.getByRole("button", { name: LONG_NAME }).click();
     await clickButton(page, t.admin.retire.action);
+  },
+});
+
+captureState("form-unknown", { path: "/admin/atms/unknown", role });
+
+captureState("queue-dismiss", {
+  path: "/admin/suggestions",
+  role,
+  steps: async ({ page, t }) => {
+    await page.getByText(t.admin.suggestions.unknownBank).first().click();
+    await clickButton(page, t.admin.suggestions.dismiss.action);
+  },
+});
+
+captureFormStates("form", {
+  path: "/admin/atms/new",
+  role,
+  getSubmitLabel: (t) => t.common.save,
+  fillForm: async ({ page, t }) => {
+    await page.getByRole("textbox", { name: t.admin.atmForm.name }).fill("Aéroport, arrivées");
+    await page.getByLabel(t.map.position.lat).fill("12.3532, -1.5124");
+    await clickButton(page, t.banks.label);
+    await page.getByRole("radio", { name: "Ecobank" }).click();
   },
 });

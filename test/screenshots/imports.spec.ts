@@ -77,3 +77,14 @@ captureState("choose-bank", {
     await expect(page.getByRole("button", { name: "15" })).toBeVisible();
   },
 });
+
+captureState("imported", {
+  ...IMPORT_SCREEN,
+  path: "/admin/import?source=file",
+  steps: async ({ page, t }) => {
+    await chooseFile(page, t.imports.file.choose, MIXED_FILE);
+    await page.getByRole("button", { name: /^Importer 3/ }).click();
+    await page.getByRole("button", { name: t.imports.confirm.action }).click();
+    await page.getByRole("status").waitFor();
+  },
+});

@@ -1,6 +1,8 @@
 import type { OperatorAccount } from "@laafi/api-types";
 
+import { captureFormStates } from "./form-states";
 import { captureState } from "./harness";
+import { clickButton } from "../e2e/acceptance/actions";
 
 const ECOBANK = { id: "ecobank", name: "Ecobank", short_name: "ECO" };
 const CORIS = { id: "coris", name: "Coris Bank International", short_name: "CBI" };
@@ -73,5 +75,25 @@ captureState("new-field-errors", {
   steps: async ({ page, t }) => {
     await page.getByRole("tab", { name: t.operatorAccounts.create.methods.password }).click();
     await page.getByRole("button", { name: t.operatorAccounts.create.submit.password }).click();
+  },
+});
+
+captureFormStates("new", {
+  path: "/admin/operators/new",
+  role: "admin",
+  getSubmitLabel: (t) => t.operatorAccounts.create.submit.invitation,
+  fillForm: async ({ page, t }) => {
+    await page.getByLabel(t.auth.email.label).fill("monetique@example.org");
+    await clickButton(page, t.banks.label);
+    await page.getByRole("radio", { name: ECOBANK.name }).click();
+  },
+});
+
+captureState("reassign", {
+  ...LIST_STATE,
+  path: "/admin/operators/active",
+  steps: async ({ page, t }) => {
+    await clickButton(page, t.banks.label);
+    await page.getByRole("radio", { name: CORIS.name }).click();
   },
 });
