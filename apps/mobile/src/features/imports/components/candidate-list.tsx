@@ -24,9 +24,9 @@ import {
 import type { ParsedFile } from "../lib/use-file-picker";
 import type { Review } from "../lib/use-review";
 
-type CandidateListProps = { review: Review; file: ParsedFile | null };
+type ListHeaderProps = { review: Review; file: ParsedFile | null; rows: ReviewRow[] };
 
-function ListHeader({ review, file, rows }: CandidateListProps & { rows: ReviewRow[] }): ReactNode {
+function ListHeader({ review, file, rows }: ListHeaderProps): ReactNode {
   const { t } = useTranslation();
   const selectableRows = rows.filter(isSelectable);
   const selectedRows = review.rows.filter((row) => row.isSelected);
@@ -58,18 +58,23 @@ function ListHeader({ review, file, rows }: CandidateListProps & { rows: ReviewR
   );
 }
 
-export function CandidateList({ review, file }: CandidateListProps): ReactNode {
+type CandidateListProps = { review: Review; file: ParsedFile | null; onPickFile: () => void };
+
+export function CandidateList({ review, file, onPickFile }: CandidateListProps): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ReviewFilter>("all");
   const [openRow, setOpenRow] = useState<ReviewRow | null>(null);
   const rows = filterRows(review.rows, filter);
   const isFiltered = filter !== "all";
   const showAllAction = { label: t("imports.showAll"), onPress: () => setFilter("all") };
+  const fileAction = { label: t("imports.file.chooseAnother"), onPress: onPickFile };
 
   return (
     // A bank assignment rewrites every row, and would undo an edit made while it is in progress.
     <View pointerEvents={review.isAssigningBank ? "none" : "auto"} className="flex-1">
-      <FilterChips rows={review.rows} value={filter} onChange={setFilter} />
+      {review.rows.length > 0 && (
+        <FilterChips rows={review.rows} value={filter} onChange={setFilter} />
+      )}
       <FlatList
         key={filter}
         data={rows}
@@ -90,7 +95,7 @@ export function CandidateList({ review, file }: CandidateListProps): ReactNode {
           <EmptyState
             icon={ListChecks}
             message={t(isFiltered ? "imports.noMatch" : "imports.empty")}
-            action={isFiltered ? showAllAction : undefined}
+            action={isFiltered ? showAllAction : fileAction}
           />
         }
         ListFooterComponent={

@@ -54,6 +54,15 @@ test.each([
   expect(await confirmImport()).toMatchObject({ candidates: [{ bank_id }, { bank_id }] });
 });
 
+test("offers another file when this one holds no ATM", async () => {
+  standInServer.respondWith(UPLOAD_ROUTE, { candidates: [], skipped_row_count: 3 });
+  await importFile();
+
+  await pressButton("Choose another file");
+
+  expect(await screen.findByText("Required columns")).toBeVisible();
+});
+
 test("names the expected and found columns", async () => {
   standInServer.forceRefusal(UPLOAD_ROUTE, "missing_columns", {
     expected_columns: ["Latitude", "Longitude"],

@@ -25,9 +25,10 @@ type ImportReviewProps = {
   candidates: ImportCandidate[];
   /** Null for the bundled map data. */
   file: ParsedFile | null;
+  onPickFile: () => void;
 };
 
-export function ImportReview({ header, candidates, file }: ImportReviewProps): ReactNode {
+export function ImportReview({ header, candidates, ...listProps }: ImportReviewProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen("/admin");
   const review = useReview(candidates);
@@ -79,7 +80,7 @@ export function ImportReview({ header, candidates, file }: ImportReviewProps): R
         </>
       }
     >
-      <CandidateList review={review} file={file} />
+      <CandidateList review={review} {...listProps} />
       {isConfirming && (
         <ConfirmImportSheet
           rows={readyRows}

@@ -31,7 +31,13 @@ export function ImportScreen(): ReactNode {
   return (
     <>
       {preview ? (
-        <ImportReview key={file?.id} header={header} candidates={preview.candidates} file={file} />
+        <ImportReview
+          key={file?.id}
+          header={header}
+          candidates={preview.candidates}
+          file={file}
+          onPickFile={fileAction.onPress}
+        />
       ) : (
         <Screen {...header}>
           {isFileImport ? (

@@ -40,7 +40,7 @@ export const imports: typeof french = {
   changeBank: "Change the bank",
   chooseBank_one: "Choose the bank of {{count}} ATM",
   chooseBank_other: "Choose the bank of {{count, number}} ATMs",
-  empty: "This file holds no ATM. Choose another one.",
+  empty: "This file holds no ATM.",
   noMatch: "No rows in this category.",
   showAll: "Show all",
   attribution: "© OpenStreetMap contributors (ODbL) · GeoNames (CC BY 4.0)",
@@ -51,6 +51,7 @@ export const imports: typeof french = {
   file: {
     title: "Import a file",
     choose: "Choose a file",
+    chooseAnother: "Choose another file",
     none: "No file chosen.",
     formats: { title: "CSV, XLSX or GeoJSON", description: "Up to 5 MB and 5,000 rows." },
     requiredColumns: {

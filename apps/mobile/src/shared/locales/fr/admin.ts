@@ -87,8 +87,9 @@ export const admin = {
       cooldown: "Après un signalement, un téléphone attend {{duration}} avant le suivant.",
       noCooldown: "Un seul téléphone peut signaler tous les GAB à la suite, sans attendre.",
       bounds: "La zone couverte mesure {{width}} d’ouest en est et {{height}} du sud au nord.",
-      exclusion_one: "{{count}} GAB actif sortirait de la zone. Retirez-le ou élargissez-la.",
-      exclusion_other: "{{count}} GAB actifs sortiraient de la zone. Retirez-les ou élargissez-la.",
+      exclusion_one: "{{count}} GAB actif sortirait de la zone. Élargissez-la ou retirez ce GAB.",
+      exclusion_other:
+        "{{count}} GAB actifs sortiraient de la zone. Élargissez-la ou retirez ces GAB.",
     },
     errors: {
       integer: "Saisissez un nombre entier de {{min}} à {{max}}.",

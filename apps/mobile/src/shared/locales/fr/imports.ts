@@ -38,7 +38,7 @@ export const imports = {
   changeBank: "Changer la banque",
   chooseBank_one: "Choisir la banque de {{count}} GAB",
   chooseBank_other: "Choisir la banque de {{count, number}} GAB",
-  empty: "Ce fichier ne contient aucun GAB. Choisissez-en un autre.",
+  empty: "Ce fichier ne contient aucun GAB.",
   noMatch: "Aucune ligne dans cette catégorie.",
   showAll: "Tout afficher",
   attribution: "© les contributeurs d’OpenStreetMap (ODbL) · GeoNames (CC BY 4.0)",
@@ -49,6 +49,7 @@ export const imports = {
   file: {
     title: "Importer un fichier",
     choose: "Choisir un fichier",
+    chooseAnother: "Choisir un autre fichier",
     none: "Aucun fichier choisi.",
     formats: { title: "CSV, XLSX ou GeoJSON", description: "Jusqu’à 5 Mo et 5 000 lignes." },
     requiredColumns: {
