@@ -9,8 +9,9 @@ from laafi.core.request_limits import RequestLimitMiddleware
 from laafi.realtime.server import create_socket_server
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-# Set here instead of in DATABASES, so that it bounds requests but not migrations or tasks.
-os.environ.setdefault("PGOPTIONS", "-c statement_timeout=10s")
+# Set here instead of in DATABASES, so that it applies to requests but not migrations or tasks.
+# JIT compilation of the statistics query takes longer than its execution.
+os.environ.setdefault("PGOPTIONS", "-c statement_timeout=10s -c jit=off")
 
 django_application = RequestLimitMiddleware(
     get_asgi_application(),

@@ -9,11 +9,12 @@ from laafi.statistics.outages import Interval
 class DailyDurations:
     def __init__(self, day_count: int) -> None:
         self.by_day = [timedelta()] * day_count
+        self._day_ends = [timedelta(days=index + 1) for index in range(day_count)]
 
     def add_intervals(self, intervals: Iterable[Interval]) -> None:
         for start, end in intervals:
             while start < end:
-                segment_end = min(end, timedelta(days=start.days + 1))
+                segment_end = min(end, self._day_ends[start.days])
                 self.by_day[start.days] += segment_end - start
                 start = segment_end
 
