@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { clickButton, getPin } from "./acceptance/actions";
 import { expect, test } from "./harness";
 
 const GRAND_MARCHE = { lat: 12.3668, lon: -1.5215 };
@@ -51,4 +52,16 @@ test("dragging the picker's map down moves the point north", async ({ api, openA
 
   await expect(page.getByLabel("Latitude")).toHaveValue(/^12\.3735/);
   await expect(page.getByLabel("Longitude")).toHaveValue("-1.5197");
+});
+
+test("reports one of two overlapping ATMs in three taps", async ({ api, openApp }) => {
+  await api.createAtm({ name: "Hall A", ...GRAND_MARCHE });
+  await api.createAtm({ name: "Hall B", ...GRAND_MARCHE });
+  const page = await openApp("/");
+
+  await getPin(page, "Hall B", "Working").press("Enter");
+  await clickButton(page, "Report not working, Hall A");
+  await clickButton(page, "Send report");
+
+  await expect(getPin(page, "Hall A", "Warning")).toBeVisible();
 });

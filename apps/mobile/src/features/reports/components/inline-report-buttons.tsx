@@ -17,17 +17,16 @@ export function InlineReportButtons({ atmName, onPress }: InlineReportButtonsPro
   const staleCause = useStaleCause();
   if (useIsCooldownActive() || staleCause) return null;
   return (
-    <View className="flex-row gap-2 pb-2">
-      {REPORT_ACTIONS.map(({ kind, variant }) => (
-        <View key={kind} className="flex-1">
-          <Button
-            isCompact
-            variant={variant}
-            label={t(`reports.action.${kind}`)}
-            accessibilityLabel={`${t(`reports.action.${kind}`)}, ${atmName}`}
-            onPress={() => onPress(kind)}
-          />
-        </View>
+    <View className="-mx-3.5 -mt-3 flex-row flex-wrap justify-end">
+      {REPORT_ACTIONS.map(({ kind }) => (
+        <Button
+          key={kind}
+          isCompact
+          variant="text"
+          label={t(`reports.action.${kind}`)}
+          accessibilityLabel={`${t(`reports.action.${kind}`)}, ${atmName}`}
+          onPress={() => onPress(kind)}
+        />
       ))}
     </View>
   );
