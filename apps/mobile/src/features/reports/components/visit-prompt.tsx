@@ -9,7 +9,6 @@ import { Button } from "@/shared/components/ui/button";
 import { IconTile } from "@/shared/components/ui/icon-tile";
 import { InlineError } from "@/shared/components/ui/inline-error";
 import { Sheet } from "@/shared/components/ui/sheet";
-import { useHasNetwork } from "@/shared/lib/api/connectivity";
 import { getErrorMessage } from "@/shared/lib/api/error-message";
 import { useIsForeground } from "@/shared/lib/use-is-foreground";
 
@@ -66,13 +65,12 @@ function VisitSheet({ atm }: { atm: Atm }): ReactNode {
   );
 }
 
-/** Asks "Did it work?" when the user comes back from the maps app and can send an answer. */
+/** Asks "Did it work?" when the user comes back from the maps app. */
 export function VisitPrompt(): ReactNode {
   const isForeground = useIsForeground();
-  const hasNetwork = useHasNetwork();
   const atm = useAtm(useVisitQuestion((question) => question.atmId));
   useEffect(() => {
-    if (isForeground && hasNetwork) openVisitQuestionIfDue();
-  }, [isForeground, hasNetwork]);
+    if (isForeground) openVisitQuestionIfDue();
+  }, [isForeground]);
   return atm ? <VisitSheet atm={atm} /> : null;
 }
