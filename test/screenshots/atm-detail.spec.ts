@@ -20,9 +20,11 @@ const brokenAtm = {
 captureState("error", { ...brokenAtm, allVariants: true });
 captureState("warning", { path: createPathFinder(({ state }) => state === "WARNING") });
 captureState("ok", {
-  path: createPathFinder((atm) => atm.state === "OK" && atm.last_report_kind === "working"),
+  path: createPathFinder(({ name }) => name === "Société Générale Grand Marché"),
 });
-captureState("no-comments", { path: createPathFinder((atm) => atm.last_report_at === null) });
+captureState("no-comments", {
+  path: createPathFinder(({ name }) => name === "Vista Grand Marché"),
+});
 captureState("unknown", { path: "/atm/00000000-0000-4000-8000-000000000000" });
 captureState("loading", { ...brokenAtm, intercept: { "/atms/*": "pending" } });
 captureState("server-error", { ...brokenAtm, intercept: { "/atms/*": "server_error" } });

@@ -5,6 +5,8 @@ import { advanceTime, setAppState, setOnline } from "@test/device";
 import { renderApp, restartApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
 
+import { useStatusEvents } from "./status-events";
+
 async function renderConnectedApp() {
   const atm = standInServer.addAtm();
   await renderApp("/nearby");
@@ -99,4 +101,16 @@ test("revalidates the cached list after a restart", async () => {
 
   const firstRequest = standInServer.getRequests("GET /atms")[requestCount];
   expect(firstRequest?.headers["if-none-match"]).toEqual(expect.any(String));
+});
+
+test("revalidates a list that was requested before the socket connected", async () => {
+  const releaseRequests = standInServer.holdRequests("GET /atms");
+  await renderApp("/nearby");
+  await waitFor(() => expect(standInServer.socketCount).toBe(1));
+  standInServer.emitStatus(standInServer.addAtm());
+  await waitFor(() => expect(useStatusEvents.getState().eventsByAtmId).not.toEqual({}));
+
+  releaseRequests();
+
+  await waitFor(() => expect(standInServer.getRequests("GET /atms")).toHaveLength(2));
 });
