@@ -6,7 +6,7 @@ import { pressButton } from "./press-button";
 import { renderApp } from "./render-app";
 import { standInServer } from "./stand-in-server";
 
-export const READY_REVIEW: CandidateReview = {
+const READY_REVIEW: CandidateReview = {
   review_status: "ready",
   bank_id: null,
   bank_name: "Bank of Africa",

@@ -38,7 +38,7 @@ export function OperatorEditor({ title, operator }: OperatorEditorProps): ReactN
         )
       }
     >
-      <Typography variant="section" className="pt-2">
+      <Typography role="heading" variant="section" className="pt-2">
         {operator.email}
       </Typography>
       <View className="flex-row flex-wrap items-center gap-2 pb-6 pt-2">

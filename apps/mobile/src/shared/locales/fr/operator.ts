@@ -22,7 +22,7 @@ export const operator = {
     actionFor: "Marquer réparé : {{name}}",
     title: "Ce GAB est réparé ?",
     message:
-      "Il repasse « En service » pour tout le monde. Les signalements déjà reçus restent dans l’historique, mais ne comptent plus.",
+      "Il repasse à « En service » pour tout le monde. Les signalements déjà reçus restent dans l’historique, mais ne comptent plus.",
     confirm: "Confirmer la réparation",
     done: "« {{name}} » est en service.",
     doneWithNewFault: "Réparation enregistrée, mais « {{name}} » a été signalé de nouveau depuis.",
