@@ -13,6 +13,9 @@ import { getDistanceMeters } from "@/shared/lib/geo";
 import { useLocation } from "@/shared/lib/location";
 import { joinDetails } from "@/shared/lib/text";
 
+/** At title size, a longer name pushes the state off a small screen. */
+const MAX_TITLE_LENGTH = 40;
+
 export function AtmHeading({ atm }: { atm: Atm }): ReactNode {
   const { t } = useTranslation();
   const bank = useBanksById().get(atm.bank_id);
@@ -21,7 +24,10 @@ export function AtmHeading({ atm }: { atm: Atm }): ReactNode {
   return (
     <View className="flex-row gap-3">
       <View className="flex-1 gap-0.5">
-        <Typography role="heading" variant="title">
+        <Typography
+          role="heading"
+          variant={atm.name.length > MAX_TITLE_LENGTH ? "section" : "title"}
+        >
           {atm.name}
         </Typography>
         <Typography variant="label" color="muted">

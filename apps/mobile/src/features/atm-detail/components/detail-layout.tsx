@@ -11,10 +11,10 @@ import { useRefreshControl } from "@/shared/lib/use-refresh-control";
 
 import { HeaderActions } from "./header-actions";
 
-/** From the status bar to the pin's tip, which is at the centre of the map. */
-const PIN_OFFSET = 80;
+/** From the status bar to the pin's tip, the map's centre. The scrolled panel stops just below. */
+const PIN_OFFSET = 62;
 /** From the status bar to the panel's top edge: the header and the scroll view's padding. */
-const PANEL_OFFSET = 108;
+const PANEL_OFFSET = 96;
 
 type DetailLayoutProps = { atm: Atm; footer: ReactNode; children: ReactNode };
 
@@ -30,7 +30,7 @@ export function DetailLayout({ atm, footer, children }: DetailLayoutProps): Reac
         <StaticMap position={atm} state={atm.state} coveredHeight={coveredHeight} />
       </View>
       <ScreenHeader actions={<HeaderActions atm={atm} />} />
-      <ScrollView refreshControl={refreshControl} contentContainerClassName="grow pt-11">
+      <ScrollView refreshControl={refreshControl} contentContainerClassName="grow pt-8">
         <View className="grow rounded-t-xl bg-background px-5 pb-6 pt-5">{children}</View>
       </ScrollView>
       <ScreenFooter>{footer}</ScreenFooter>
