@@ -18,7 +18,8 @@ async function createHeldComment(api: ApiServer): Promise<void> {
 }
 
 async function createCommentedAtmPath(api: ApiServer): Promise<string> {
-  const atm = await api.createAtm({ name: "UBA Pissy" });
+  const bank = (await api.fetchAtmList()).banks.find(({ name }) => name === "UBA");
+  const atm = await api.createAtm({ name: "UBA Pissy", bank_id: bank?.id });
   await api.createReport({ atm_id: atm.id, comment: "Prêt rapide sans garantie, écrivez-moi !" });
   return `/atm/${atm.id}`;
 }

@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { GRAND_MARCHE, setOnline } from "@test/device";
-import { moveMap } from "@test/map";
 import { pressButton } from "@test/press-button";
 import { renderApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";

@@ -2,7 +2,7 @@ export const moderation = {
   commentOptions: "Options du commentaire",
   readerSheet: {
     title: "Ce commentaire vous gêne ?",
-    message: "Son auteur ne saura pas qui a agi.",
+    message: "Son auteur ne saura pas que c’est vous.",
   },
   flag: {
     option: "Signaler un abus",
@@ -12,7 +12,7 @@ export const moderation = {
   },
   mute: {
     option: "Masquer cet auteur",
-    description: "Vous ne verrez plus ses commentaires pendant 90 jours",
+    description: "Vous ne verrez plus ses commentaires pendant 90 jours",
     confirm: "Masquer ses commentaires",
     done: "Auteur masqué. Vous pouvez annuler dans les réglages.",
   },
@@ -48,7 +48,7 @@ export const moderation = {
   block: {
     action: "Bloquer",
     title: "Bloquer ce téléphone ?",
-    message: "Il pourra consulter la carte, mais plus signaler ni proposer de GAB.",
+    message: "Il pourra consulter la carte, mais ne pourra plus signaler ni proposer de GAB.",
     voidOption: "Annuler aussi tous ses signalements",
     voidDescription: "C’est définitif. La carte est corrigée aussitôt.",
     confirm: "Bloquer le téléphone",
