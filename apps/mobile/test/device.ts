@@ -1,5 +1,5 @@
 import { act } from "@testing-library/react-native";
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState, Platform, type AppStateStatus } from "react-native";
 
 import type { Position } from "@/shared/lib/geo";
 
@@ -23,6 +23,12 @@ export function setPosition(position: Position): void {
 export function setAppState(state: AppStateStatus): void {
   AppState.currentState = state;
   act(() => deviceState.appStateListeners.forEach((notify) => notify(state)));
+}
+
+/** Closes Android's notification shade or iOS's Control Centre. */
+export function closeQuickSettings(): void {
+  if (Platform.OS === "ios") setAppState("active");
+  else act(() => deviceState.focusListeners.forEach((notify) => notify()));
 }
 
 /** Moves the phone's and the server's clocks forward, and runs the timers that become due. */

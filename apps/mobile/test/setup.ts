@@ -24,7 +24,9 @@ jest.mock("react-native-reanimated/mock", () => ({
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
-  default: { expoConfig: { scheme: "laafi-gab", version: "1.0.0", hostUri: "127.0.0.1:8081" } },
+  default: {
+    expoConfig: { scheme: "laafi-gab", version: "1.0.0", extra: { apiUrl: "http://127.0.0.1" } },
+  },
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -34,6 +36,7 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => undefined),
   selectionAsync: jest.fn(async () => undefined),
 }));
+jest.mock("expo-image-manipulator", () => jest.requireActual("./mocks/expo-image-manipulator"));
 jest.mock("expo-image-picker");
 jest.mock("expo-localization", () => jest.requireActual("./mocks/expo-localization"));
 jest.mock("expo-location", () => jest.requireActual("./mocks/expo-location"));
@@ -52,8 +55,11 @@ beforeEach(async () => {
   resetDeviceState();
   Object.assign(AppState, {
     currentState: "active",
-    addEventListener: (_type: string, listener: (state: string) => void) =>
-      addListener(deviceState.appStateListeners, listener),
+    addEventListener: (type: string, listener: () => void) =>
+      addListener(
+        type === "focus" ? deviceState.focusListeners : deviceState.appStateListeners,
+        listener,
+      ),
   });
   onlineManager.setOnline(true);
   queryClient.clear();

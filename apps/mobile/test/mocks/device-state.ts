@@ -10,11 +10,13 @@ class DeviceState {
   /** The access that results from a system location dialog. */
   locationDialogResult: LocationAccess = "granted";
   position = GRAND_MARCHE;
+  accuracyMeters = 10;
   secureStorage = new Map<string, string>();
   /** File contents by URI. */
   files = new Map<string, string | Uint8Array<ArrayBuffer>>();
   networkListeners = new Set<(state: { isConnected: boolean }) => void>();
   positionListeners = new Set<() => void>();
+  focusListeners = new Set<() => void>();
   appStateListeners = new Set<(state: string) => void>();
 }
 

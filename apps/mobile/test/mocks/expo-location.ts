@@ -14,7 +14,8 @@ function getPermission() {
 }
 
 function getLocation() {
-  return { coords: { latitude: deviceState.position.lat, longitude: deviceState.position.lon } };
+  const { position, accuracyMeters } = deviceState;
+  return { coords: { latitude: position.lat, longitude: position.lon, accuracy: accuracyMeters } };
 }
 
 async function answerDialog() {
