@@ -10,7 +10,7 @@ import { NativeMapView } from "./map/native-map-view";
 import { openMapsApp } from "./maps-app";
 
 export const nativeAdapters: Adapters = {
-  apiUrl: getApiUrl(),
+  apiUrl: getApiUrl(import.meta.url),
   MapView: NativeMapView,
   secureStorage: SecureStore,
   location: nativeLocation,
