@@ -36,6 +36,7 @@ export function PaginatedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
       onEndReached={() => {
         if (hasNextPage && !query.isFetchingNextPage && !isFetchNextPageError) void fetchNextPage();
       }}

@@ -1,12 +1,13 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, View } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetScrollView } from "./sheet-scroll-view";
+import { SheetWindow } from "./sheet-window";
 import { Typography } from "./typography";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -29,15 +30,11 @@ export function Sheet(props: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle } = useSheetMotion(onClose);
+  // A field under the sheet would keep the focus, and its keyboard would take half of the height.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <SheetWindow onRequestClose={onClose}>
       <GestureHandlerRootView style={{ flex: 1 }}>
         <Pressable
           aria-hidden
@@ -53,6 +50,7 @@ export function Sheet(props: SheetProps): ReactNode {
         >
           <Animated.View style={[{ flexShrink: 1 }, panelStyle]}>
             <View
+              onAccessibilityEscape={onClose}
               className="shrink rounded-t-xl bg-surface"
               style={{ paddingBottom: insets.bottom + 12 }}
             >
@@ -89,6 +87,6 @@ export function Sheet(props: SheetProps): ReactNode {
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindow>
   );
 }
