@@ -1,24 +1,31 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { Screen, type ScreenProps } from "./screen";
 
-/** Leaves room for the focused field's error message above the keyboard. */
-const KEYBOARD_CLEARANCE = 56;
+/** Leaves room for the focused field's error message and for the footer's padding. */
+const KEYBOARD_CLEARANCE = 64;
 
 type ScrollScreenProps = ScreenProps & Pick<ScrollViewProps, "refreshControl">;
 
-/** A Screen whose padded content scrolls, and keeps the focused field above the keyboard. */
+/** A Screen whose padded content scrolls. The keyboard covers no focused field and no footer. */
 export function ScrollScreen({
   refreshControl,
+  footer,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
+  const measuredFooter = footer && (
+    <View className="gap-2" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      {footer}
+    </View>
+  );
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} footer={measuredFooter} isFooterAboveKeyboard>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1 }}
