@@ -55,24 +55,32 @@ test("offers the phone's settings when the camera is denied", async () => {
   expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
 });
 
-test("refuses a photo over 10 MB without sending it", async () => {
-  deviceState.files.set(PHOTO.uri, new Uint8Array(10 * 1024 * 1024 + 1));
+test.each([
+  [4000, 3000, { width: 1024 }],
+  [3000, 4000, { height: 1024 }],
+  [800, 600, undefined],
+])("uploads a %i×%i photo as a JPEG resized to %j", async (width, height, expectedSize) => {
+  jest
+    .mocked(ImagePicker.launchCameraAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ ...PHOTO, width, height }] });
   await openPhotoSheet();
 
-  await pressButton("Choose from the library");
+  await pressButton("Take a photo");
 
-  expect(await screen.findByText(/This photo is over 10 MB/)).toBeVisible();
-  expect(standInServer.getRequests(UPLOAD_ROUTE)).toHaveLength(0);
+  await screen.findByText("Photo saved.");
+  expect(standInServer.getRequests(UPLOAD_ROUTE)[0]?.body).toContain(
+    JSON.stringify({ format: "jpeg", size: expectedSize }),
+  );
 });
 
-test("shows the server's refusal of the file, without a retry", async () => {
+test("refuses a file that the phone cannot decode, without sending it", async () => {
+  deviceState.files.delete(PHOTO.uri);
   await openPhotoSheet();
-  standInServer.forceRefusal(UPLOAD_ROUTE, "image_too_large");
 
   await pressButton("Choose from the library");
 
-  expect(await screen.findByText(/50 megapixels/)).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+  expect(await screen.findByText("This file is not a readable image.")).toBeVisible();
+  expect(standInServer.getRequests(UPLOAD_ROUTE)).toHaveLength(0);
 });
 
 test("sends the same photo again after a connection failure", async () => {

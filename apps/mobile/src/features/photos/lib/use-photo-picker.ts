@@ -1,18 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 
-import { hasErrorCode } from "@/shared/lib/api/api-error";
 import { getErrorMessage } from "@/shared/lib/api/error-message";
 import { useSingleFlight } from "@/shared/lib/use-single-flight";
 
 import { CameraPermissionError, pickPhoto, type PhotoSource } from "./pick-photo";
 
-const FILE_REFUSAL_CODES = ["payload_too_large", "image_too_large", "invalid_image"] as const;
-
 type PhotoPicker = {
   takePhoto: () => Promise<void>;
   choosePhoto: () => Promise<void>;
-  /** Saves the same photo again. Defined after a failure that the file did not cause. */
+  /** Saves the same photo again. Defined after a failed save. */
   retrySave: (() => void) | undefined;
   isSaving: boolean;
   isCameraDenied: boolean;
@@ -20,8 +17,7 @@ type PhotoPicker = {
 };
 
 function getPhotoErrorMessage(error: Error): string {
-  if (error instanceof CameraPermissionError) return t("photos.cameraDenied");
-  return hasErrorCode(error, "payload_too_large") ? t("photos.tooLarge") : getErrorMessage(error);
+  return error instanceof CameraPermissionError ? t("photos.cameraDenied") : getErrorMessage(error);
 }
 
 export function usePhotoPicker(savePhoto: (uri: string) => Promise<void>): PhotoPicker {
@@ -35,11 +31,10 @@ export function usePhotoPicker(savePhoto: (uri: string) => Promise<void>): Photo
   }
 
   const error = picking.error ?? saving.error;
-  const isFileRefused = FILE_REFUSAL_CODES.some((code) => hasErrorCode(error, code));
   return {
     takePhoto: useSingleFlight(() => pickAndSave("camera")),
     choosePhoto: useSingleFlight(() => pickAndSave("library")),
-    retrySave: saving.isError && !isFileRefused ? () => saving.mutate(saving.variables) : undefined,
+    retrySave: saving.isError ? () => saving.mutate(saving.variables) : undefined,
     isSaving: saving.isPending,
     isCameraDenied: error instanceof CameraPermissionError,
     errorMessage: error ? getPhotoErrorMessage(error) : undefined,

@@ -11,7 +11,6 @@ export const photos: typeof french = {
   uploading: "Sending the photo…",
   saved: "Photo saved.",
   removed: "Photo removed.",
-  tooLarge: "This photo is over 10 MB. Choose another one.",
   cameraDenied: "Allow the camera in the phone’s settings.",
   openSettings: "Open settings",
   description: "Photo of “{{atmName}}”",

@@ -9,7 +9,6 @@ export const photos = {
   uploading: "Envoi de la photo…",
   saved: "Photo enregistrée.",
   removed: "Photo supprimée.",
-  tooLarge: "Cette photo dépasse 10 Mo. Choisissez-en une autre.",
   cameraDenied: "Autorisez l’appareil photo dans les réglages du téléphone.",
   openSettings: "Ouvrir les réglages",
   description: "Photo de « {{atmName}} »",
