@@ -18,6 +18,15 @@ test.each([
   expect(formatDistance(meters)).toBe(expected);
 });
 
+test("reuses one number formatter for distinct distances", () => {
+  formatDistance(1100);
+  const createFormatter = jest.spyOn(Intl, "NumberFormat");
+
+  formatDistance(2345);
+
+  expect(createFormatter).not.toHaveBeenCalled();
+});
+
 test.each([
   [35, "35\u00a0min"],
   [60, "1\u00a0h"],

@@ -8,7 +8,8 @@ function padTwoDigits(value: number): string {
 }
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return t("format.number", { value, maximumFractionDigits });
+  // Without formatParams, i18next creates and caches an Intl formatter for each distinct value.
+  return t("format.number", { value, formatParams: { value: { maximumFractionDigits } } });
 }
 
 /** "180 m", "1,2 km" */
@@ -57,7 +58,10 @@ export function formatClockTime(epochMs: number): string {
 
 /** "5 janv." */
 export function formatDate(epochMs: number): string {
-  return t("format.date", { date: new Date(epochMs) });
+  return t("format.date", {
+    date: new Date(epochMs),
+    formatParams: { date: { day: "numeric", month: "short" } },
+  });
 }
 
 /** "le 5 janv. à 16:20" */

@@ -10,7 +10,7 @@ export const format: typeof french = {
   days: "{{value}} d",
   justNow: "just now",
   ago: "{{duration}} ago",
-  date: "{{date, datetime(day: numeric; month: short)}}",
+  date: "{{date, datetime}}",
   dateTime: "on {{date}} at {{time}}",
   today: "at {{time}}",
   yesterday: "yesterday at {{time}}",

@@ -8,7 +8,7 @@ export const format = {
   days: "{{value}} j",
   justNow: "à l’instant",
   ago: "il y a {{duration}}",
-  date: "{{date, datetime(day: numeric; month: short)}}",
+  date: "{{date, datetime}}",
   dateTime: "le {{date}} à {{time}}",
   today: "à {{time}}",
   yesterday: "hier à {{time}}",
