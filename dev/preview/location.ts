@@ -19,6 +19,10 @@ export const browserLocation: LocationAdapter = {
   getAccess: async () => readLocation().access,
   requestAccess: async () =>
     localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...readLocation(), access: "granted" })),
+  watchAccess: (onChange) => {
+    window.addEventListener("focus", onChange);
+    return { remove: () => window.removeEventListener("focus", onChange) };
+  },
   getPrecisePosition: async () => readLocation().position,
   watchPosition: async (onPosition) => {
     const timer = setTimeout(() => onPosition(readLocation().position));

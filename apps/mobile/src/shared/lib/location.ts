@@ -33,7 +33,10 @@ export function useLocationTracking(): void {
   const isGranted = useLocation((location) => location.access === "granted");
 
   useEffect(() => {
-    if (isForeground) void refreshAccess();
+    if (!isForeground) return;
+    void refreshAccess();
+    const subscription = getAdapters().location.watchAccess(() => void refreshAccess());
+    return () => subscription.remove();
   }, [isForeground]);
 
   useEffect(() => {

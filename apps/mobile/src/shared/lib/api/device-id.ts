@@ -5,12 +5,13 @@ import { queryClient } from "./query-client";
 
 const STORAGE_KEY = "device-id";
 
+/** Android's keystore can fail permanently, which must not block an ATM's detail or a report. */
 async function readOrCreateDeviceId(): Promise<string> {
   const { secureStorage } = getAdapters();
-  const storedId = await secureStorage.getItemAsync(STORAGE_KEY);
+  const storedId = await secureStorage.getItemAsync(STORAGE_KEY).catch(() => null);
   if (storedId) return storedId;
   const deviceId = randomUUID();
-  await secureStorage.setItemAsync(STORAGE_KEY, deviceId);
+  await secureStorage.setItemAsync(STORAGE_KEY, deviceId).catch(() => undefined);
   return deviceId;
 }
 
