@@ -2,8 +2,8 @@ import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { cssToReactNativeRuntime } from "react-native-css-interop/css-to-rn";
 import { Platform } from "react-native";
+import { cssToReactNativeRuntime } from "react-native-css-interop/css-to-rn";
 
 const APP_DIRECTORY = path.join(__dirname, "..");
 const SOURCE_DIRECTORY = path.join(APP_DIRECTORY, "src");
