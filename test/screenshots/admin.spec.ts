@@ -1,7 +1,7 @@
 import { captureFormStates } from "./form-states";
 import { captureState } from "./harness";
-import type { ApiServer } from "../e2e/harness/api-server";
 import { clickButton } from "../e2e/acceptance/actions";
+import type { ApiServer } from "../e2e/harness/api-server";
 
 const role = "admin";
 const LONG_NAME =

@@ -64,7 +64,7 @@ for (const id of ["active", "invited", "deactivated", "unknown"]) {
 captureState("deactivate", {
   ...LIST_STATE,
   path: "/admin/operators/active",
-  steps: ({ page, t }) => page.getByText(t.operatorAccounts.actions.deactivate.label).click(),
+  steps: ({ page, t }) => page.getByText(t.operatorAccounts.actions.deactivate.action).click(),
 });
 
 captureState("new", { path: "/admin/operators/new", role: "admin", allVariants: true });
