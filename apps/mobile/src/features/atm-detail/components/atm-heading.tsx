@@ -1,12 +1,10 @@
 import type { Atm } from "@laafi/api-types";
-import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { MapsAppButton } from "@/features/atms/components/maps-app-button";
 import { useBanksById } from "@/features/atms/lib/use-atm-data";
-import { openInMapsApp } from "@/features/atms/lib/visit";
-import { IconButton } from "@/shared/components/ui/icon-button";
 import { Typography } from "@/shared/components/ui/typography";
 import { formatDistance } from "@/shared/lib/format";
 import { getDistanceMeters } from "@/shared/lib/geo";
@@ -17,7 +15,7 @@ import { joinDetails } from "@/shared/lib/text";
 const MAX_TITLE_LENGTH = 40;
 
 export function AtmHeading({ atm }: { atm: Atm }): ReactNode {
-  const { t } = useTranslation();
+  useTranslation();
   const bank = useBanksById().get(atm.bank_id);
   const position = useLocation((location) => location.position);
   const distance = position && formatDistance(getDistanceMeters(position, atm));
@@ -34,12 +32,7 @@ export function AtmHeading({ atm }: { atm: Atm }): ReactNode {
           {joinDetails([bank?.name, distance, atm.note])}
         </Typography>
       </View>
-      <IconButton
-        variant="primary"
-        icon={Navigation}
-        label={t("atms.openInMapsApp")}
-        onPress={() => openInMapsApp(atm)}
-      />
+      <MapsAppButton atm={atm} />
     </View>
   );
 }

@@ -1,17 +1,15 @@
-import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { BankAvatar } from "@/features/atms/components/bank-avatar";
 import { EvidenceLine } from "@/features/atms/components/evidence-line";
+import { MapsAppButton } from "@/features/atms/components/maps-app-button";
 import { openAtmDetail } from "@/features/atms/lib/navigation";
 import type { Recommendation } from "@/features/atms/lib/recommendation";
 import { useBanksById } from "@/features/atms/lib/use-atm-data";
 import { useIsNarrowScreen } from "@/features/atms/lib/use-is-narrow-screen";
 import { useStaleSince } from "@/features/atms/lib/use-stale-since";
-import { openInMapsApp } from "@/features/atms/lib/visit";
-import { IconButton } from "@/shared/components/ui/icon-button";
 import { StateGlyph } from "@/shared/components/ui/state-glyph";
 import { Typography } from "@/shared/components/ui/typography";
 import { formatCalendarTime, formatDistance } from "@/shared/lib/format";
@@ -26,7 +24,7 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
   const now = useServerNow();
 
   return (
-    <View className={isNarrow ? "gap-1 px-4 py-3" : "gap-2 p-4"}>
+    <View className={isNarrow ? "gap-1 p-3" : "gap-2 p-4"}>
       <Typography role="heading" variant="tab" color="muted">
         {staleSince
           ? t("map.card.recommendedAt", { time: formatCalendarTime(staleSince, now) })
@@ -58,12 +56,7 @@ export function RecommendedAtm({ atm, distanceMeters }: Recommendation): ReactNo
             <EvidenceLine atm={atm} variant="chip" />
           </View>
         </Pressable>
-        <IconButton
-          variant="primary"
-          icon={Navigation}
-          label={t("atms.openInMapsApp")}
-          onPress={() => openInMapsApp(atm)}
-        />
+        <MapsAppButton atm={atm} />
       </View>
     </View>
   );
