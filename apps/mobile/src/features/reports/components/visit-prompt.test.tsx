@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/shared/lib/time";
-import { advanceTime, setAppState } from "@test/device";
+import { advanceTime, setAppState, setOnline } from "@test/device";
 import { pressButton } from "@test/press-button";
 import { renderApp, restartApp, waitForLiveConnection } from "@test/render-app";
 import { standInServer } from "@test/stand-in-server";
@@ -28,6 +28,27 @@ test.each([1, 61])("does not ask on a return after %i minutes", async (minutes) 
   setAppState("active");
 
   expect(screen.queryByText("Did it work?")).not.toBeOnTheScreen();
+});
+
+describe("on a return without a connection", () => {
+  beforeEach(async () => {
+    await leaveForMapsApp(0);
+    setAppState("active");
+    setOnline(false);
+    setAppState("background");
+    await advanceTime(10 * MINUTE_MS);
+    setAppState("active");
+  });
+
+  test("does not ask", () => {
+    expect(screen.queryByText("Did it work?")).not.toBeOnTheScreen();
+  });
+
+  test("asks once the connection is back", async () => {
+    setOnline(true);
+
+    expect(await screen.findByText("Did it work?")).toBeVisible();
+  });
 });
 
 test("asks when the system closed the app meanwhile", async () => {

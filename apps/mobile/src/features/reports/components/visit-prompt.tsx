@@ -4,7 +4,7 @@ import Banknote from "lucide-react-native/icons/banknote";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAtm } from "@/features/atms/lib/use-atm-data";
+import { useAtm, useStaleCause } from "@/features/atms/lib/use-atm-data";
 import { Button } from "@/shared/components/ui/button";
 import { IconTile } from "@/shared/components/ui/icon-tile";
 import { InlineError } from "@/shared/components/ui/inline-error";
@@ -69,8 +69,9 @@ function VisitSheet({ atm }: { atm: Atm }): ReactNode {
 export function VisitPrompt(): ReactNode {
   const isForeground = useIsForeground();
   const atm = useAtm(useVisitQuestion((question) => question.atmId));
+  const canReport = useStaleCause() === null;
   useEffect(() => {
-    if (isForeground) openVisitQuestionIfDue();
-  }, [isForeground]);
+    if (isForeground && canReport) openVisitQuestionIfDue();
+  }, [isForeground, canReport]);
   return atm ? <VisitSheet atm={atm} /> : null;
 }
