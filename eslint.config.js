@@ -8,12 +8,7 @@ const typescriptEslint = require("typescript-eslint");
 const SOURCE_DIRECTORY = "./apps/mobile/src";
 
 // A feature imports only from lower layers. Features that are not listed form the top layer.
-const FEATURE_LAYERS = [
-  ["atms", "auth"],
-  ["reports"],
-  ["map"],
-  ["banks", "photos", "moderation"],
-];
+const FEATURE_LAYERS = [["atms", "auth"], ["reports"], ["map"], ["banks", "photos", "moderation"]];
 
 function createFeatureZone(feature) {
   const layerIndex = FEATURE_LAYERS.findIndex((layer) => layer.includes(feature));
