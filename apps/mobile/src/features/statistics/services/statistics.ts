@@ -9,17 +9,16 @@ import { normalizeSearchText } from "@/shared/lib/search";
 import { getServerNow } from "@/shared/lib/server-clock";
 import { MINUTE_MS } from "@/shared/lib/time";
 
-// Both requests read up to 30 days of history.
-const SLOW_REQUEST_OPTIONS = { timeoutMs: MINUTE_MS };
+/** A month of reports can take longer than the default timeout to download over 3G. */
+const EXPORT_TIMEOUT_MS = MINUTE_MS;
 
 export const PERIOD_DAYS = [7, 30] as const;
 
 export type PeriodDays = (typeof PERIOD_DAYS)[number];
 
 export function fetchStatistics(bankId: string | undefined, days: PeriodDays): Promise<Statistics> {
-  return fetchStaffData(
-    (api) => api.GET("/operator/statistics", { params: { query: { bank_id: bankId, days } } }),
-    SLOW_REQUEST_OPTIONS,
+  return fetchStaffData((api) =>
+    api.GET("/operator/statistics", { params: { query: { bank_id: bankId, days } } }),
   );
 }
 
@@ -38,7 +37,7 @@ export async function shareReportExport(bank: Bank, days: PeriodDays): Promise<v
       api
         .GET("/operator/reports/export", { params: { query }, parseAs: "stream" })
         .then(readDownload),
-    SLOW_REQUEST_OPTIONS,
+    { timeoutMs: EXPORT_TIMEOUT_MS },
   );
   await getAdapters().files.shareFile({
     name: buildExportFileName(bank),
