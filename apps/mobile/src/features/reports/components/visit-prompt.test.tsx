@@ -32,12 +32,10 @@ test.each([1, 61])("does not ask on a return after %i minutes", async (minutes) 
 
 describe("on a return without a connection", () => {
   beforeEach(async () => {
-    await leaveForMapsApp(0);
-    setAppState("active");
+    await leaveForMapsApp(10);
     setOnline(false);
-    setAppState("background");
-    await advanceTime(10 * MINUTE_MS);
     setAppState("active");
+    await screen.findByText("Reporting needs a connection");
   });
 
   test("does not ask", () => {

@@ -17,6 +17,7 @@ import { showReportToast } from "../lib/report-toast";
 import { useIdempotencyKey } from "../lib/use-idempotency-key";
 import {
   closeVisitQuestion,
+  hideVisitQuestion,
   openVisitQuestionIfDue,
   useVisitQuestion,
 } from "../lib/visit-question";
@@ -72,6 +73,7 @@ export function VisitPrompt(): ReactNode {
   const canReport = useStaleCause() === null;
   useEffect(() => {
     if (isForeground && canReport) openVisitQuestionIfDue();
+    else hideVisitQuestion();
   }, [isForeground, canReport]);
   return atm ? <VisitSheet atm={atm} /> : null;
 }

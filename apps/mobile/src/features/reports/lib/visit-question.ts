@@ -12,19 +12,24 @@ const MAX_VISIT_DURATION_MS = 60 * MINUTE_MS;
 /** The ATM that "Did it work?" is being asked about. */
 export const useVisitQuestion = create<{ atmId?: string }>(() => ({}));
 
-/** Consumes the pending visit once it is old enough, so that the question is asked at most once. */
 export function openVisitQuestionIfDue(): void {
   const { visit } = usePendingVisit.getState();
   const now = getServerNow();
-  const canReport = useStoredCooldown.getState().endsAt <= now;
-  if (!visit || !canReport || now - visit.startedAt < MIN_VISIT_DURATION_MS) return;
+  const isCooldownActive = useStoredCooldown.getState().endsAt > now;
+  if (!visit || isCooldownActive) return;
 
-  usePendingVisit.setState({ visit: null });
-  if (now - visit.startedAt <= MAX_VISIT_DURATION_MS) {
+  const durationMs = now - visit.startedAt;
+  if (durationMs >= MIN_VISIT_DURATION_MS && durationMs <= MAX_VISIT_DURATION_MS) {
     useVisitQuestion.setState({ atmId: visit.atmId });
   }
 }
 
-export function closeVisitQuestion(): void {
+/** Keeps the visit, so that the question can open again while it is due. */
+export function hideVisitQuestion(): void {
   useVisitQuestion.setState({ atmId: undefined });
+}
+
+export function closeVisitQuestion(): void {
+  usePendingVisit.setState({ visit: null });
+  hideVisitQuestion();
 }
