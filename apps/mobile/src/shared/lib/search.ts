@@ -11,11 +11,14 @@ export function normalizeSearchText(text: string): string {
 }
 
 /** Returns a predicate that is true for a text containing every word of `query`, in any order. */
-export function createSearchMatcher(query: string): (text: string) => boolean {
+export function createSearchMatcher(
+  query: string,
+  normalizeText: (text: string) => string = normalizeSearchText,
+): (text: string) => boolean {
   const terms = normalizeSearchText(query).split(" ").filter(Boolean);
   if (terms.length === 0) return () => true;
   return (text) => {
-    const normalizedText = normalizeSearchText(text);
+    const normalizedText = normalizeText(text);
     return terms.every((term) => normalizedText.includes(term));
   };
 }

@@ -5,6 +5,6 @@ export function sortByKey<Item>(
 ): Item[] {
   return items
     .map((item) => ({ item, key: getKey(item) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key !== second.key)))
     .map(({ item }) => item);
 }
