@@ -47,6 +47,9 @@ jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => und
 jest.mock("react-native-maps", () => jest.requireActual("./mocks/react-native-maps"));
 jest.mock("zustand", () => jest.requireActual("./mocks/zustand"));
 
+// A request that ends after the last test would start a real timer and keep Jest running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
 beforeEach(async () => {
   // Each test starts at 12:00 on a later day: the offline cache's write throttle outlives a test,
   // and would stall if the clock went back.
